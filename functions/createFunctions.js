@@ -1,0 +1,29 @@
+import { createServer, ENDPOINTS, JOBS, ROUTES } from './createServer.js';
+import { createCallable, createHttpFunction, createScheduledFunction } from './runtime/cloudFunctions.js';
+
+/**
+ * Returns every Cloud Function by name. `createServices` runs on the first invocation, because secrets are
+ * not readable while the Firebase CLI loads this module to discover the functions.
+ */
+export function createFunctions(createServices, sharedOptions = {}) {
+  let server;
+  const getServer = () => (server ??= createServer(createServices()));
+  const functions = {};
+
+  for (const [name, { options }] of Object.entries(ENDPOINTS)) {
+    functions[name] = createCallable({ ...sharedOptions, ...options }, (data, caller) =>
+      getServer().callEndpoint(name, data, caller),
+    );
+  }
+  for (const [name, { options }] of Object.entries(ROUTES)) {
+    functions[name] = createHttpFunction({ ...sharedOptions, ...options }, (request, response) =>
+      getServer().handleRoute(name, request, response),
+    );
+  }
+  for (const [name, { options, intervalMinutes }] of Object.entries(JOBS)) {
+    functions[name] = createScheduledFunction({ ...sharedOptions, ...options }, intervalMinutes, () =>
+      getServer().runJob(name),
+    );
+  }
+  return functions;
+}

@@ -1,0 +1,45 @@
+// The checks that every callable passes before its handler runs.
+import { assertReason, ReasonError } from '../domain/ReasonError.js';
+import { describeIssue } from '../domain/schemas.js';
+import { canManageGym } from './canManageGym.js';
+import { readDocument } from './documents.js';
+import { enforceRateLimit } from './enforceRateLimit.js';
+
+const DEFAULT_RATE_LIMIT = { maxCount: 300, windowMinutes: 1 };
+
+function parseInput(schema, data) {
+  const result = schema.safeParse(data ?? {});
+  if (result.success) return result.data;
+  const { reason, details } = describeIssue(result.error.issues[0]);
+  throw new ReasonError(reason, details);
+}
+
+// An ID token outlives its account by up to an hour, and callables do not check revocation.
+async function assertNotDeleted({ db, caller }) {
+  if (!caller.uid) return;
+  const tombstone = await readDocument(db.collection('deletedUsers').doc(caller.uid));
+  assertReason(!tombstone, 'account_deleted');
+}
+
+async function readManagedGym({ db, caller }, gymId) {
+  const gym = await readDocument(db.collection('gyms').doc(gymId));
+  assertReason(canManageGym(gym, caller.uid), 'not_gym_owner');
+  return gym;
+}
+
+/**
+ * Runs `endpoint`, which is `{ access, schema, rateLimit?, options?, handle(context, input) }`.
+ * `access` is 'public', 'user' or 'owner'; for 'owner', `input.gymId` is checked and set as `context.gym`.
+ */
+export async function runEndpoint(endpoint, context, data) {
+  const { caller, endpointName } = context;
+  assertReason(endpoint.access === 'public' || caller.uid, 'sign_in_required');
+  const input = parseInput(endpoint.schema, data);
+  const rateLimitKey = `${endpointName}:${caller.uid ?? caller.ip}`;
+  await Promise.all([
+    assertNotDeleted(context),
+    enforceRateLimit(context, rateLimitKey, endpoint.rateLimit ?? DEFAULT_RATE_LIMIT),
+  ]);
+  const gym = endpoint.access === 'owner' ? await readManagedGym(context, input.gymId) : null;
+  return (await endpoint.handle({ ...context, gym }, input)) ?? null;
+}
