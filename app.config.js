@@ -1,0 +1,67 @@
+// The store identity of the app. Keys come from .env: see .env.example.
+const APP_ID = 'app.gymnook';
+const BACKGROUND_COLOR = '#000000';
+const ACCENT_COLOR = '#8B5CF6';
+const CAMERA_PERMISSION = 'Gymnook uses the camera to scan membership passes and to take the photos you add.';
+
+export default {
+  name: 'Gymnook',
+  slug: 'gymnook',
+  description: 'Find a gym nearby, or list and run your own.',
+  version: '1.0.0',
+  scheme: 'gymnook',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: BACKGROUND_COLOR,
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    // A backup would copy the signed-in account's stored data off the device.
+    allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+    adaptiveIcon: {
+      backgroundColor: BACKGROUND_COLOR,
+      foregroundImage: './assets/android-icon-foreground.png',
+      monochromeImage: './assets/android-icon-monochrome.png',
+    },
+  },
+  web: { favicon: './assets/favicon.png', themeColor: BACKGROUND_COLOR },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Gymnook uses your location to show the gyms near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Gymnook uses the photos you choose for your gym, profile and messages.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_MAPS_ANDROID_KEY,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'es', 'de', 'hi', 'ar'] }],
+    'expo-font',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+  ],
+};

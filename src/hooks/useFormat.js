@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getWallClock } from '../../functions/domain/calendar';
+import { formatDate, formatNumber, formatTime } from '../../functions/domain/format';
+import { formatMoney } from '../../functions/domain/money';
+
+function createFormatters(language, t) {
+  return {
+    language,
+    formatDate: (date, style) => formatDate(date, language, style),
+    formatTime: (time) => formatTime(time, language),
+    formatNumber: (value, fractionDigits) => formatNumber(value, language, fractionDigits),
+    formatMoney: (amountMinor, currency, options) => formatMoney(amountMinor, currency, language, options),
+    // These two take an instant. Without `timeZone` they use the device's zone.
+    formatClockTime: (instant, timeZone) => formatTime(getWallClock(instant, timeZone).time, language),
+    formatDateTime(instant, timeZone, style) {
+      const { date, time } = getWallClock(instant, timeZone);
+      return t('common.dateTime', {
+        date: formatDate(date, language, style),
+        time: formatTime(time, language),
+      });
+    },
+  };
+}
+
+/** Returns the domain's formatters, bound to the current language. */
+export function useFormat() {
+  const { t, i18n } = useTranslation();
+  return useMemo(() => createFormatters(i18n.language, t), [i18n.language, t]);
+}

@@ -1,0 +1,26 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { DEFAULT_LANGUAGE } from '../../functions/domain/languages';
+import * as englishAreas from './locales/en';
+
+// Each area has one file per language. Their `errors` objects share one `errors.<reason>` namespace.
+function mergeAreas(areas) {
+  const errors = Object.assign({}, ...Object.values(areas).map((area) => area.errors));
+  return { ...areas, errors };
+}
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: DEFAULT_LANGUAGE,
+  fallbackLng: DEFAULT_LANGUAGE,
+  resources: { [DEFAULT_LANGUAGE]: { translation: mergeAreas(englishAreas) } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export async function applyLanguage(language) {
+  await i18n.changeLanguage(language);
+}

@@ -1,0 +1,24 @@
+// Every screen, as { name, path, access: 'guest' | 'user' | 'owner', load }. `load` splits the web bundle.
+import accounts from './accounts';
+import books from './books';
+import customers from './customers';
+import desk from './desk';
+import discover from './discover';
+import listings from './listings';
+import memberships from './memberships';
+import messaging from './messaging';
+import payments from './payments';
+import reminders from './reminders';
+
+export const ROUTES = [
+  accounts,
+  books,
+  customers,
+  desk,
+  discover,
+  listings,
+  memberships,
+  messaging,
+  payments,
+  reminders,
+].flat();

@@ -1,0 +1,32 @@
+import { getCountFromServer, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
+import { throwConvertedError } from './convertError.js';
+import { createAuthService } from './createAuthService.js';
+import { convertSnapshot, subscribeToDocument, subscribeToList } from './subscriptions.js';
+
+/** The app's access to Firebase. Calls and reads reject with a ReasonError. */
+export function createBackend({ auth, db, functions }) {
+  return {
+    db,
+    auth: createAuthService(auth),
+    subscribeToDocument,
+    subscribeToList,
+    async callEndpoint(name, input = {}) {
+      // The SDK would send undefined as null, which an optional field's schema refuses.
+      const data = JSON.parse(JSON.stringify(input));
+      const response = await httpsCallable(functions, name)(data).catch(throwConvertedError);
+      return response.data;
+    },
+    async fetchDocument(reference) {
+      return convertSnapshot(await getDocFromServer(reference).catch(throwConvertedError));
+    },
+    async fetchDocuments(query) {
+      const snapshot = await getDocsFromServer(query).catch(throwConvertedError);
+      return snapshot.docs.map(convertSnapshot);
+    },
+    async fetchCount(query) {
+      const snapshot = await getCountFromServer(query).catch(throwConvertedError);
+      return snapshot.data().count;
+    },
+  };
+}

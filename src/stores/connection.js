@@ -1,0 +1,9 @@
+import NetInfo from '@react-native-community/netinfo';
+import { create } from 'zustand';
+
+// The reachability probe would contact a third-party host; a failed request reports "offline" by itself.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const useConnection = create(() => ({ isOnline: true }));
+
+NetInfo.addEventListener(({ isConnected }) => useConnection.setState({ isOnline: isConnected !== false }));

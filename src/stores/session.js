@@ -1,0 +1,26 @@
+// Who is signed in. It is stored, so the first screen renders without waiting for Firebase Auth.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const SIGNED_OUT_STATE = { userId: null, profile: null, gym: null, role: 'member' };
+
+function selectRole(state, profile) {
+  if (!profile?.roles.includes('owner')) return 'member';
+  return state.profile ? state.role : 'owner';
+}
+
+export const useSession = create(
+  persist(
+    (set) => ({
+      ...SIGNED_OUT_STATE,
+      isBrowsingAsGuest: false,
+      setUser: (userId) => set({ ...SIGNED_OUT_STATE, userId }),
+      setProfile: (profile) => set((state) => ({ profile, role: selectRole(state, profile) })),
+      setGym: (gym) => set({ gym }),
+      setRole: (role) => set({ role }),
+      startGuestBrowsing: () => set({ isBrowsingAsGuest: true }),
+    }),
+    { name: 'gymnook.session', storage: createJSONStorage(() => AsyncStorage) },
+  ),
+);
