@@ -1,0 +1,126 @@
+// Amounts are integer minor units. Decimals come from the ISO 4217 table, because Intl's differ by platform.
+import { currencies } from 'countries-list/currencies';
+import { z } from 'zod';
+import { normalizeDigits } from './digits.js';
+import { formatNumber } from './format.js';
+import { getLocale } from './languages.js';
+
+export const MAX_AMOUNT_MINOR = 999_999_999_999;
+
+// Everyday spellings that the ISO table does not list.
+const EXTRA_CURRENCY_LABELS = { INR: ['Rs', 'रु'], JPY: ['円'], CNY: ['元'], CHF: ['Fr'] };
+
+const DIRECTION_MARK = /[\u200e\u200f\u061c]/g;
+// "29,-" and "1500/-" mean a whole amount.
+const WHOLE_AMOUNT_SUFFIX = /(\d)[.,/][-–]+/;
+const LABELLED_NUMBER = /^(\D*?[^\d\s.,]\.?)?\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/;
+// Groups of three, or India's groups of two before the last three, with one separator throughout.
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
+
+const moneyFormatters = new Map();
+
+export const currencySchema = z
+  .string()
+  .refine((code) => Object.hasOwn(currencies, code), 'invalid_currency');
+
+export const amountMinorSchema = z
+  .int('invalid_amount')
+  .min(0, 'invalid_amount')
+  .max(MAX_AMOUNT_MINOR, 'invalid_amount');
+
+export function getCurrencyDecimals(currency) {
+  return currencies[currency].decimals;
+}
+
+export function getCurrencySymbol(currency) {
+  return currencies[currency].symbol;
+}
+
+function getDecimalSeparator(language) {
+  return formatNumber(0.5, language, 1)[1];
+}
+
+function normalizeLabel(label) {
+  return label.normalize('NFKC').toLowerCase().replace(/[.\s]/g, '');
+}
+
+function isCurrencyLabel(label, currency) {
+  const { name, native, symbol, symbolNative } = currencies[currency];
+  const unitName = name.split(' ').at(-1);
+  const symbols = [symbol, symbolNative, currency[0] + symbol, currency.slice(0, 2) + symbol];
+  const names = [
+    currency,
+    name,
+    native,
+    unitName,
+    `${unitName}s`,
+    ...(EXTRA_CURRENCY_LABELS[currency] ?? []),
+  ];
+  return [...symbols, ...names].map(normalizeLabel).includes(normalizeLabel(label));
+}
+
+/** Returns the digits and separators of `text`, or null if anything but `currency` surrounds them. */
+function extractNumber(text, currency) {
+  const match = normalizeDigits(text.normalize('NFKC'))
+    .replace(DIRECTION_MARK, '')
+    .replace(/٫/g, '.')
+    .replace(/[٬’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .replace(WHOLE_AMOUNT_SUFFIX, '$1')
+    .trim()
+    .match(LABELLED_NUMBER);
+  if (!match) return null;
+  const [, prefix, number, suffix] = match;
+  return [prefix, suffix].every((label) => !label || isCurrencyLabel(label, currency)) ? number : null;
+}
+
+function splitNumber(number, decimals, language) {
+  const [, integer, separator, fraction] = number.match(/^(.*)([.,])(\d+)$/) ?? [];
+  if (!separator || integer.includes(separator)) return { integer: number, fraction: '' };
+  // "12.500" is valid both grouped and as a fraction, so the language's decimal separator decides.
+  const canBeFraction = decimals > 0 && separator === getDecimalSeparator(language);
+  const isGrouped = GROUPED_INTEGER.test(number) && !canBeFraction;
+  return isGrouped ? { integer: number, fraction: '' } : { integer, fraction };
+}
+
+/** Returns the minor units that `text` spells, or null if it is not an unambiguous amount of `currency`. */
+export function parseMoney(text, currency, language) {
+  const number = extractNumber(text, currency);
+  if (number === null) return null;
+  const decimals = getCurrencyDecimals(currency);
+  const { integer, fraction } = splitNumber(number, decimals, language);
+  const isValidInteger = /^\d*$/.test(integer) || GROUPED_INTEGER.test(integer);
+  // Spreadsheets append ".00" to currencies that have no decimals.
+  const isValidFraction = fraction.length <= decimals || /^00?$/.test(fraction);
+  if (!isValidInteger || !isValidFraction) return null;
+  const amountMinor = Number(integer.replace(/\D/g, '') + fraction.padEnd(decimals, '0').slice(0, decimals));
+  return amountMinor <= MAX_AMOUNT_MINOR ? amountMinor : null;
+}
+
+function getMoneyFormatter(currency, language, fractionDigits) {
+  const key = `${currency}:${language}:${fractionDigits}`;
+  if (!moneyFormatters.has(key)) {
+    const formatter = new Intl.NumberFormat(getLocale(language), {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+    moneyFormatters.set(key, formatter);
+  }
+  return moneyFormatters.get(key);
+}
+
+/** Formats `amountMinor` with its currency symbol. `trimZeros` omits the fraction of a whole amount. */
+export function formatMoney(amountMinor, currency, language, { trimZeros = false } = {}) {
+  const decimals = getCurrencyDecimals(currency);
+  const amount = amountMinor / 10 ** decimals;
+  const fractionDigits = trimZeros && Number.isInteger(amount) ? 0 : decimals;
+  return getMoneyFormatter(currency, language, fractionDigits).format(amount);
+}
+
+/** Formats `amountMinor` for a text input: no symbol, no grouping, and the language's decimal separator. */
+export function formatMoneyInput(amountMinor, currency, language) {
+  const decimals = getCurrencyDecimals(currency);
+  return (amountMinor / 10 ** decimals).toFixed(decimals).replace('.', getDecimalSeparator(language));
+}
