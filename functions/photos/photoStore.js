@@ -1,0 +1,80 @@
+// The only module that knows where photos are stored: photos/{photoId} names the readers, and
+// photoFiles/{photoId}_{size} holds the bytes.
+import { randomBytes } from 'node:crypto';
+import { HOUR_MS } from '../domain/calendar.js';
+import { photoSizeSchema } from '../domain/photos/photoLimits.js';
+import { forEachPage, readDocument } from '../runtime/documents.js';
+import { encodePhoto } from './encodePhoto.js';
+
+const UNATTACHED_RETENTION_MS = HOUR_MS;
+
+/** Cloud Function options for an endpoint that calls storePhoto(). */
+export const PHOTO_UPLOAD_OPTIONS = { memory: '1GiB', concurrency: 4 };
+
+function getPhotoReference(db, photoId) {
+  return db.collection('photos').doc(photoId);
+}
+
+function getFileReference(db, photoId, size) {
+  return db.collection('photoFiles').doc(`${photoId}_${size}`);
+}
+
+/**
+ * Stores an upload and returns `{ id, width, height, thumbhash }`. A private photo is readable by
+ * `readerIds` and by the manager of `gymId`. Until attachPhoto() it has no readers and is due for the sweep.
+ */
+export async function storePhoto(context, imageBase64, { readerIds = [], gymId = null, isPublic = false }) {
+  const { db, now, caller } = context;
+  const { files, ...description } = await encodePhoto(Buffer.from(imageBase64, 'base64'));
+  const photoId = randomBytes(16).toString('hex');
+  const batch = db.batch();
+  batch.create(getPhotoReference(db, photoId), {
+    gymId,
+    readerIds,
+    isPublic,
+    uploaderId: caller.uid,
+    createdAt: now,
+    sweepAt: now + UNATTACHED_RETENTION_MS,
+  });
+  for (const [size, bytes] of Object.entries(files)) {
+    batch.create(getFileReference(db, photoId, size), { bytes });
+  }
+  await batch.commit();
+  return { id: photoId, ...description };
+}
+
+/** Marks a stored photo as used. Call it in the `transaction` that saves the reference to `photoId`. */
+export function attachPhoto({ db }, photoId, transaction) {
+  transaction.update(getPhotoReference(db, photoId), { sweepAt: null });
+}
+
+/** Deletes a photo and its files through `writer`, a transaction or a batch. */
+export function deletePhoto({ db }, photoId, writer) {
+  writer.delete(getPhotoReference(db, photoId));
+  for (const size of photoSizeSchema.options) writer.delete(getFileReference(db, photoId, size));
+}
+
+/** Deletes every photo that matches the query filter, such as `('uploaderId', '==', userId)`. */
+export function deletePhotosWhere(context, field, operator, value) {
+  return forEachPage(context.db.collection('photos').where(field, operator, value), (photos) => {
+    const batch = context.db.batch();
+    for (const photo of photos) deletePhoto(context, photo.id, batch);
+    return batch.commit();
+  });
+}
+
+export function sweepPhotos(context) {
+  return deletePhotosWhere(context, 'sweepAt', '<=', context.now);
+}
+
+/** Returns `{ gymId, readerIds, isPublic }` of an attached photo, or null. */
+export async function readAttachedPhoto({ db }, photoId) {
+  const photo = await readDocument(getPhotoReference(db, photoId));
+  return photo?.sweepAt === null ? photo : null;
+}
+
+/** Returns the JPEG buffer of one size, or null. */
+export async function readPhotoBytes({ db }, photoId, size) {
+  const file = await readDocument(getFileReference(db, photoId, size));
+  return file?.bytes ?? null;
+}
