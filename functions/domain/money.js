@@ -7,6 +7,8 @@ import { getLocale } from './languages.js';
 
 export const MAX_AMOUNT_MINOR = 999_999_999_999;
 
+const EXAMPLE_AMOUNT_MINOR = 4990;
+
 // Everyday spellings that the ISO table does not list.
 const EXTRA_CURRENCY_LABELS = { INR: ['Rs', 'रु'], JPY: ['円'], CNY: ['元'], CHF: ['Fr'] };
 
@@ -123,4 +125,17 @@ export function formatMoney(amountMinor, currency, language, { trimZeros = false
 export function formatMoneyInput(amountMinor, currency, language) {
   const decimals = getCurrencyDecimals(currency);
   return (amountMinor / 10 ** decimals).toFixed(decimals).replace('.', getDecimalSeparator(language));
+}
+
+/** Returns a schema that converts typed text to minor units. With `isOptional`, blank text is 0. */
+export function createMoneyTextSchema(currency, language, { isOptional = false } = {}) {
+  return z
+    .string()
+    .trim()
+    .min(isOptional ? 0 : 1)
+    .transform((text) => (text === '' ? 0 : parseMoney(text, currency, language)))
+    .refine((amountMinor) => amountMinor !== null, {
+      error: 'unreadable_amount',
+      params: { currency, example: formatMoneyInput(EXAMPLE_AMOUNT_MINOR, currency, language) },
+    });
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MAX_GYM_PHOTOS = 10;
 export const MAX_PHOTO_EDGE = 1600;
 export const MAX_CAPTION_LENGTH = 120;
-export const MAX_UPLOAD_MEGABYTES = 6;
+export const MAX_UPLOAD_MEGABYTES = 9;
 
 const MAX_BASE64_LENGTH = (MAX_UPLOAD_MEGABYTES * 1024 * 1024 * 4) / 3;
 

@@ -1,0 +1,35 @@
+import { collection, doc, orderBy, query, runTransaction, where } from 'firebase/firestore';
+import { MAX_ACTIVE_PLANS } from '../../../functions/domain/listings/plans.js';
+
+export function getGymDraftQuery(gymId) {
+  return { key: ['gymDraft', gymId], build: (db) => doc(db, 'gymDrafts', gymId), persist: true };
+}
+
+/** `status` is 'active' or 'archived'. One page holds every active plan. */
+export function getOwnerPlansQuery(gymId, status) {
+  return {
+    key: ['ownerPlans', gymId, status],
+    build: (db) =>
+      query(
+        collection(db, 'plans'),
+        where('gymId', '==', gymId),
+        where('status', '==', status),
+        orderBy('sortOrder'),
+      ),
+    pageSize: MAX_ACTIVE_PLANS,
+    persist: true,
+  };
+}
+
+/** Uses a transaction because that fails without a connection, whereas updateDoc() would never settle. */
+export function saveGymDraft({ db }, { gymId, changes }) {
+  return runTransaction(db, async (transaction) => {
+    transaction.update(doc(db, 'gymDrafts', gymId), changes);
+  });
+}
+
+/** Saves `changes` to the working copy, then has the server validate it and copy it to the listing. */
+export async function saveListing(backend, { gymId, changes }) {
+  await saveGymDraft(backend, { gymId, changes });
+  await backend.callEndpoint('applyListing', { gymId });
+}
