@@ -1,0 +1,46 @@
+// A gradient page header that extends under the status bar. Use it as the `header` of an edge-to-edge Screen.
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SPACING } from '../constants/theme';
+import { usePalette } from '../hooks/useTheme';
+import Column from './Column';
+import Row from './Row';
+import Text from './Text';
+
+const PADDING = 20;
+
+export default function Banner({ eyebrow, title, actions, style, children }) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <LinearGradient
+      colors={palette.gradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.banner, { paddingTop: insets.top + PADDING }, style]}
+    >
+      <Row>
+        <Column gap={0} isFlexible>
+          {Boolean(eyebrow) && <Text tone="onMedia">{eyebrow}</Text>}
+          <Text variant="title" tone="onMedia" isHeading numberOfLines={2}>
+            {title}
+          </Text>
+        </Column>
+        {actions}
+      </Row>
+      {children}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: SPACING.gap,
+    marginBottom: SPACING.sm,
+    padding: PADDING,
+    borderBottomStartRadius: RADII.xl,
+    borderBottomEndRadius: RADII.xl,
+  },
+});

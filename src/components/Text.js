@@ -1,0 +1,38 @@
+// All text in the app: typeface, size, colour and direction come from the theme and the language.
+import { Text as NativeText, Platform } from 'react-native';
+import { getToneColor } from '../constants/theme';
+import { useDirection, usePalette, useTextStyle } from '../hooks/useTheme';
+
+// iOS and Android have no 'start' or 'end'; they mirror 'left' and 'right' in a right-to-left layout.
+const TEXT_ALIGNMENTS = Platform.select({
+  web: { start: 'start', center: 'center', end: 'end' },
+  default: { start: 'left', center: 'center', end: 'right', auto: 'auto' },
+});
+const LARGE_FONT_SIZE = 24;
+
+/** `isUserText` takes the writing direction from the content; `align="auto"` also aligns by it. */
+export default function Text({
+  variant = 'body',
+  tone = 'default',
+  weight,
+  align = 'start',
+  isUserText = false,
+  isHeading = false,
+  style,
+  ...textProps
+}) {
+  const palette = usePalette();
+  const direction = useDirection();
+  const fontStyle = useTextStyle(variant, weight);
+  const textStyle = { color: getToneColor(palette, tone), textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1 };
+
+  return (
+    <NativeText
+      role={isHeading ? 'heading' : undefined}
+      dir={isUserText ? undefined : direction}
+      maxFontSizeMultiplier={fontStyle.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      style={[fontStyle, textStyle, !isUserText && { writingDirection: direction }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+// A labelled text input. `onChange` receives the text; `prefix` and `suffix` are strings or elements.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { useDirection, usePalette, useStyles, useTextStyle } from '../hooks/useTheme';
+import Field from './Field';
+import IconButton from './IconButton';
+import InputBox from './InputBox';
+import Text from './Text';
+
+function renderAffix(affix, style) {
+  if (typeof affix !== 'string') return affix;
+  return (
+    <Text tone="secondary" style={style}>
+      {affix}
+    </Text>
+  );
+}
+
+export default function TextField({
+  label,
+  isLabelHidden,
+  value,
+  onChange,
+  onFocus,
+  onBlur,
+  error,
+  hint,
+  prefix,
+  suffix,
+  isDisabled = false,
+  multiline = false,
+  secureTextEntry = false,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const styles = useStyles(createStyles);
+  const { fontFamily, fontSize } = useTextStyle('body');
+  // Unlike Text, TextInput does not mirror its alignment.
+  const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} style={style}>
+      <InputBox isFocused={isFocused} hasError={Boolean(error)} isDisabled={isDisabled}>
+        {renderAffix(prefix, styles.prefix)}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint}
+          value={String(value ?? '')}
+          onChangeText={onChange}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          readOnly={isDisabled}
+          multiline={multiline}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          placeholderTextColor={palette.textFaint}
+          cursorColor={palette.accentText}
+          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+          style={[
+            styles.input,
+            { fontFamily, fontSize, textAlign },
+            multiline && styles.multiline,
+            prefix && styles.afterPrefix,
+            isDisabled && styles.disabled,
+            inputStyle,
+          ]}
+          {...inputProps}
+        />
+        {renderAffix(suffix, styles.suffix)}
+        {secureTextEntry && (
+          <IconButton
+            variant="plain"
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={isRevealed ? t('kit.hideCharacters') : t('kit.showCharacters')}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </InputBox>
+    </Field>
+  );
+}
+
+const createStyles = (palette) => ({
+  // The box's border shows focus, in place of the browser's outline.
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingVertical: SPACING.gap,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.gap,
+    color: palette.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 104, maxHeight: 220, textAlignVertical: 'top' },
+  disabled: { color: palette.textFaint },
+  afterPrefix: { paddingStart: SPACING.sm },
+  prefix: { flexShrink: 0, marginStart: SPACING.md },
+  suffix: { flexShrink: 0, marginEnd: SPACING.md },
+});
