@@ -1,7 +1,7 @@
 // The store identity of the app. Keys come from .env: see .env.example.
 const APP_ID = 'app.gymnook';
 const BACKGROUND_COLOR = '#000000';
-const ACCENT_COLOR = '#8B5CF6';
+const ACCENT_COLOR = '#7C3AED';
 const CAMERA_PERMISSION = 'Gymnook uses the camera to scan membership passes and to take the photos you add.';
 
 export default {
@@ -20,7 +20,7 @@ export default {
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
-      backgroundColor: BACKGROUND_COLOR,
+      backgroundColor: ACCENT_COLOR,
       foregroundImage: './assets/android-icon-foreground.png',
       monochromeImage: './assets/android-icon-monochrome.png',
     },

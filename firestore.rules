@@ -65,7 +65,46 @@ service cloud.firestore {
     }
 
     match /gymDrafts/{gymId} {
-      allow get, update: if canManageGym(gymId);
+      function isOptionalText(value, maxLength) {
+        return value == null || isText(value, 0, maxLength);
+      }
+
+      function isCoordinate(value, maxDegrees) {
+        return value == null || (value is number && value >= -maxDegrees && value <= maxDegrees);
+      }
+
+      function isList(value, maxSize) {
+        return value is list && value.size() <= maxSize;
+      }
+
+      // Rules cannot iterate, so the server validates list items when it applies the draft.
+      function isValidDraft(draft) {
+        return isText(draft.name, 0, 80)
+          && isText(draft.gymType, 1, 40)
+          && isText(draft.description, 0, 2000)
+          && isText(draft.address, 0, 200)
+          && isCoordinate(draft.lat, 90)
+          && isCoordinate(draft.lng, 180)
+          && isText(draft.countryCode, 2, 2)
+          && isText(draft.timeZone, 1, 64)
+          && isList(draft.hours, 42)
+          && isList(draft.specialHours, 120)
+          && isOptionalText(draft.hoursNote, 200)
+          && isList(draft.amenities, 60)
+          && isOptionalText(draft.phone, 40)
+          && draft.showPhone is bool
+          && isOptionalText(draft.website, 200)
+          && isOptionalText(draft.houseRules, 2000)
+          && isOptionalText(draft.wizardStep, 20);
+      }
+
+      allow get: if canManageGym(gymId);
+      allow update: if canManageGym(gymId)
+        && changesOnly([
+          'name', 'gymType', 'description', 'address', 'lat', 'lng', 'countryCode', 'timeZone', 'hours',
+          'specialHours', 'hoursNote', 'amenities', 'phone', 'showPhone', 'website', 'houseRules', 'wizardStep'
+        ])
+        && isValidDraft(request.resource.data);
     }
 
     match /plans/{planId} {

@@ -13,6 +13,6 @@ export const usePreferences = create(
       setTheme: (theme) => set({ theme }),
       setLanguage: (language) => set({ language }),
     }),
-    { name: 'gymnook.preferences', storage: createJSONStorage(() => AsyncStorage) },
+    { name: 'gymnook.preferences', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),
 );

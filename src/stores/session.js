@@ -21,6 +21,6 @@ export const useSession = create(
       setRole: (role) => set({ role }),
       startGuestBrowsing: () => set({ isBrowsingAsGuest: true }),
     }),
-    { name: 'gymnook.session', storage: createJSONStorage(() => AsyncStorage) },
+    { name: 'gymnook.session', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),
 );

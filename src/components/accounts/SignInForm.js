@@ -1,0 +1,43 @@
+// Sign-in by email and password, with the way to reset the password.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, FormField, Notice, TextLink } from '..';
+import { signInSchema } from '../../../functions/domain/accounts/profile';
+import { useAction } from '../../hooks/useAction';
+import { useZodForm } from '../../hooks/useZodForm';
+import EmailField from './EmailField';
+import PasswordResetSheet from './PasswordResetSheet';
+
+export default function SignInForm() {
+  const { t } = useTranslation();
+  const form = useZodForm(signInSchema, { defaultValues: { email: '', password: '' } });
+  const signIn = useAction((backend, credentials) => backend.auth.signInWithPassword(credentials));
+  const [isResetOpen, setIsResetOpen] = useState(false);
+  const submitForm = form.handleSubmit((credentials) => signIn.run(credentials));
+
+  return (
+    <Column>
+      <FormField
+        control={form.control}
+        name="email"
+        as={EmailField}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        control={form.control}
+        name="password"
+        label={t('accounts.fields.password')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        onSubmitEditing={submitForm}
+      />
+      <TextLink label={t('accounts.reset.link')} onPress={() => setIsResetOpen(true)} />
+      <Notice message={signIn.errorMessage} />
+      <Button label={t('accounts.signIn')} size="large" isBusy={signIn.isBusy} onPress={submitForm} />
+      {isResetOpen && (
+        <PasswordResetSheet email={form.getValues('email')} onClose={() => setIsResetOpen(false)} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,89 @@
+// Creates an account and its profile. A signed-in account without a profile is asked only for the profile.
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, FormField, Notice, OptionCard, SelectField } from '..';
+import {
+  MIN_PASSWORD_LENGTH,
+  newProfileSchema,
+  signUpSchema,
+} from '../../../functions/domain/accounts/profile';
+import { LANGUAGE_OPTIONS } from '../../constants/languageOptions';
+import { useAction } from '../../hooks/useAction';
+import { useZodForm } from '../../hooks/useZodForm';
+import { useServices } from '../../services/ServicesContext';
+import { usePreferences } from '../../stores/preferences';
+import { useSession } from '../../stores/session';
+import EmailField from './EmailField';
+
+const ROLE_ICONS = { member: 'compass-outline', owner: 'storefront-outline' };
+
+export default function SignUpForm() {
+  const { t } = useTranslation();
+  const { backend } = useServices();
+  const hasAccount = useSession((state) => state.userId !== null);
+  const { language, setLanguage } = usePreferences();
+  const form = useZodForm((hasAccount ? newProfileSchema : signUpSchema).omit({ language: true }), {
+    defaultValues: { role: 'member', displayName: '', email: '', password: '' },
+  });
+  const signUp = useAction(async (_backend, { email, password, displayName, role }) => {
+    if (!hasAccount) await backend.auth.createAccount({ email, password });
+    await backend.callEndpoint('createProfile', { displayName, role, language });
+  });
+  const submitForm = form.handleSubmit((values) => signUp.run(values));
+  const isCreatingAccount = signUp.isBusy && form.getValues('email') !== '';
+  const asksForCredentials = !hasAccount || isCreatingAccount;
+
+  const renderRoles = ({ field }) => (
+    <Column gap="sm" role="radiogroup" aria-label={t('accounts.fields.role')}>
+      {Object.entries(ROLE_ICONS).map(([role, icon]) => (
+        <OptionCard
+          key={role}
+          icon={icon}
+          title={t(`accounts.roles.${role}.choice`)}
+          hint={t(`accounts.roles.${role}.hint`)}
+          isSelected={field.value === role}
+          onPress={() => field.onChange(role)}
+        />
+      ))}
+    </Column>
+  );
+
+  return (
+    <Column>
+      <Controller control={form.control} name="role" render={renderRoles} />
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t('accounts.fields.displayName')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      {asksForCredentials && (
+        <>
+          <FormField control={form.control} name="email" as={EmailField} />
+          <FormField
+            control={form.control}
+            name="password"
+            label={t('accounts.fields.password')}
+            hint={t('errors.text_too_short', { min: MIN_PASSWORD_LENGTH })}
+            secureTextEntry
+            autoCapitalize="none"
+            autoComplete="new-password"
+            onSubmitEditing={submitForm}
+          />
+        </>
+      )}
+      <SelectField
+        label={t('accounts.fields.language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={setLanguage}
+      />
+      <Notice message={signUp.errorMessage} />
+      <Button label={t('accounts.createAccount')} size="large" isBusy={signUp.isBusy} onPress={submitForm} />
+      {!asksForCredentials && (
+        <Button label={t('accounts.signOut')} variant="grey" onPress={backend.auth.signOut} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,28 @@
+// Stands in for a screen until the user may see it. The route stays, so signing in lands on that screen.
+import { useTranslation } from 'react-i18next';
+import { Screen, SkeletonList } from '../components';
+import CreateGymPrompt from '../components/accounts/CreateGymPrompt';
+import SignInPrompt from '../components/accounts/SignInPrompt';
+import WelcomeView from '../components/accounts/WelcomeView';
+import { getTabRole, isTab } from '../constants/tabs';
+import { useSession } from '../stores/session';
+
+export default function AccessGate({ routeName, access, children }) {
+  const { t } = useTranslation();
+  const profile = useSession((state) => state.profile);
+  const hasGym = useSession((state) => state.gym !== null);
+  if (access === 'guest') return children;
+
+  if (!profile) return isTab(routeName) ? <SignInPrompt tabName={routeName} /> : <WelcomeView isRequired />;
+
+  const lacksOwnerRole =
+    isTab(routeName) && getTabRole(routeName) === 'owner' && !profile.roles.includes('owner');
+  if (lacksOwnerRole || (access === 'owner' && !hasGym)) {
+    return (
+      <Screen title={isTab(routeName) ? t(`common.tabs.${routeName}`) : undefined}>
+        {profile.gymId ? <SkeletonList /> : <CreateGymPrompt />}
+      </Screen>
+    );
+  }
+  return children;
+}
