@@ -1,0 +1,53 @@
+// The owner's changes to a customer's details, as rules over an account.
+import { addEvent, updateCustomer } from '../memberships/account.js';
+import { assertReason } from '../ReasonError.js';
+import { getConsentFields, parsePhoneFields } from './details.js';
+import { changeTags, MAX_TAGS_PER_CUSTOMER } from './tags.js';
+
+function changeConsent(account, marketingConsent, ruleContext) {
+  if (marketingConsent === undefined || marketingConsent === account.customer.marketingConsent)
+    return account;
+  assertReason(!marketingConsent || !account.customer.optedOutAt, 'customer_opted_out');
+  const updated = updateCustomer(account, getConsentFields(marketingConsent, ruleContext));
+  return addEvent(updated, { type: marketingConsent ? 'consent_given' : 'consent_withdrawn' }, ruleContext);
+}
+
+/**
+ * Applies only the fields in `changes`. `previousValues` holds what the editor saw in those fields: if another
+ * device has since stored something else, the edit is refused rather than overwriting it.
+ */
+export function editDetails(account, { changes, previousValues }, ruleContext) {
+  const { customer } = account;
+  const { marketingConsent, ...values } = parsePhoneFields(changes, ruleContext.gym.countryCode);
+  assertReason(!values.birthDate || values.birthDate <= ruleContext.today, 'birth_date_in_future', {
+    field: 'birthDate',
+  });
+
+  const fields = Object.keys(values).filter((field) => values[field] !== customer[field]);
+  const conflictingFields = fields.filter((field) => previousValues[field] !== customer[field]);
+  assertReason(conflictingFields.length === 0, 'customer_changed', { fields: conflictingFields });
+
+  const consented = changeConsent(account, marketingConsent, ruleContext);
+  if (fields.length === 0) return consented;
+  return addEvent(
+    updateCustomer(consented, values),
+    { type: 'details_changed', details: { fields } },
+    ruleContext,
+  );
+}
+
+/** Adds and removes tags rather than replacing the list, so simultaneous changes all take effect. */
+export function editTags(account, tagChanges) {
+  const tags = changeTags(account.customer.tags, tagChanges);
+  const isGrowing = tags.length > account.customer.tags.length;
+  assertReason(!isGrowing || tags.length <= MAX_TAGS_PER_CUSTOMER, 'too_many_customer_tags', {
+    max: MAX_TAGS_PER_CUSTOMER,
+  });
+  return updateCustomer(account, { tags });
+}
+
+export function setArchived(account, isArchived, ruleContext) {
+  if (Boolean(account.customer.archivedAt) === isArchived) return account;
+  const updated = updateCustomer(account, { archivedAt: isArchived ? ruleContext.now : null });
+  return addEvent(updated, { type: isArchived ? 'archived' : 'restored' }, ruleContext);
+}
