@@ -4,3 +4,8 @@ import { distanceBetween } from 'geofire-common';
 export function getDistanceKm(from, to) {
   return distanceBetween([from.lat, from.lng], [to.lat, to.lng]);
 }
+
+/** Returns a copy of `gyms`, nearest to `centre` first. Equal distances keep their order. */
+export function sortByDistance(gyms, centre) {
+  return [...gyms].sort((first, second) => getDistanceKm(centre, first) - getDistanceKm(centre, second));
+}

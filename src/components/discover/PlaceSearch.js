@@ -1,0 +1,92 @@
+// Finds a city or postcode. It only lists matches, because a bare postcode exists in several countries.
+import { getLocales } from 'expo-localization';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { useFetch } from '../../hooks/useFetch';
+import { getPlaceSearchQuery } from '../../services/backend/discover';
+import { formatPlaceName, formatPlaceRegion } from '../../utils/formatPlace';
+import { ListRow, Notice, QueryState, RowGroup, SearchField, SectionHeader, SkeletonList, Text } from '..';
+
+const DEBOUNCE_MS = 200;
+
+function getDeviceCountryCode() {
+  // A region can also be a numeric area, such as 419 for Latin America.
+  return getLocales().find(({ regionCode }) => regionCode?.length === 2)?.regionCode ?? null;
+}
+
+function PlaceList({ places, icon, onSelect }) {
+  return (
+    <RowGroup>
+      {places.map((place) => (
+        <ListRow
+          key={`${formatPlaceName(place)}:${place.lat}:${place.lng}`}
+          icon={icon}
+          title={formatPlaceName(place)}
+          hint={formatPlaceRegion(place)}
+          hasChevron={false}
+          isUserText
+          onPress={() => onSelect(place)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function PlaceResults({ text, countryCode, onSelect }) {
+  const { t } = useTranslation();
+  const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
+  const query = useFetch(getPlaceSearchQuery(debouncedText, countryCode));
+
+  return (
+    <QueryState query={query} skeleton={<SkeletonList rowCount={3} />}>
+      {({ places, unsupportedPostcodeCountry: country }) => (
+        <>
+          {country && (
+            <Notice
+              tone="info"
+              message={t('discover.places.noPostcodes', { country: country.countryName })}
+            />
+          )}
+          {!country && places.length === 0 && (
+            <Notice tone="neutral" message={t('discover.places.noMatch')} />
+          )}
+          {places.length > 0 && <PlaceList places={places} icon="location-outline" onSelect={onSelect} />}
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+/** `children` and `recentPlaces` show while nothing is typed. `countryCode` is a hint for postcodes. */
+export default function PlaceSearch({ countryCode, recentPlaces = [], autoFocus, onSelect, children }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+
+  return (
+    <>
+      <SearchField label={t('discover.places.field')} value={text} onChange={setText} autoFocus={autoFocus} />
+      {text.trim() ? (
+        <PlaceResults
+          text={text.trim()}
+          countryCode={countryCode ?? getDeviceCountryCode()}
+          onSelect={onSelect}
+        />
+      ) : (
+        <>
+          {children}
+          {recentPlaces.length > 0 ? (
+            <>
+              <SectionHeader title={t('discover.places.recent')} />
+              <PlaceList places={recentPlaces} icon="time-outline" onSelect={onSelect} />
+            </>
+          ) : (
+            <Text variant="caption" tone="secondary">
+              {t('discover.places.hint')}
+            </Text>
+          )}
+        </>
+      )}
+    </>
+  );
+}
