@@ -8,14 +8,16 @@ import { getLocale } from './languages.js';
 export const MAX_AMOUNT_MINOR = 999_999_999_999;
 
 const EXAMPLE_AMOUNT_MINOR = 4990;
+const MAX_TEXT_LENGTH = 100;
 
 // Everyday spellings that the ISO table does not list.
 const EXTRA_CURRENCY_LABELS = { INR: ['Rs', 'रु'], JPY: ['円'], CNY: ['元'], CHF: ['Fr'] };
 
 const DIRECTION_MARK = /[\u200e\u200f\u061c]/g;
 // "29,-" and "1500/-" mean a whole amount.
-const WHOLE_AMOUNT_SUFFIX = /(\d)[.,/][-–]+/;
-const LABELLED_NUMBER = /^(\D*?[^\d\s.,]\.?)?\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/;
+const WHOLE_AMOUNT_SUFFIX = /(\d)[.,/][-–]+(?=\D*$)/;
+// A full stop after a letter belongs to the label ("Rs.500"); after a symbol it starts the fraction ("$.50").
+const LABELLED_NUMBER = /^(\D*\p{L}\.|\D*?[^\d\s.,])?\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/u;
 // Groups of three, or India's groups of two before the last three, with one separator throughout.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
 
@@ -87,7 +89,7 @@ function splitNumber(number, decimals, language) {
 
 /** Returns the minor units that `text` spells, or null if it is not an unambiguous amount of `currency`. */
 export function parseMoney(text, currency, language) {
-  const number = extractNumber(text, currency);
+  const number = text.length <= MAX_TEXT_LENGTH ? extractNumber(text, currency) : null;
   if (number === null) return null;
   const decimals = getCurrencyDecimals(currency);
   const { integer, fraction } = splitNumber(number, decimals, language);

@@ -73,9 +73,10 @@ export const publishGym = {
   access: 'owner',
   schema: gymInputSchema,
   handle: (context) =>
-    runGymTransaction(context, (transaction, gym) => {
+    runGymTransaction(context, async (transaction, gym) => {
       assertReason(gym.status !== 'suspended', 'listing_suspended');
-      return applyDraft(context, gym, 'published', transaction);
+      await applyDraft(context, gym, 'published', transaction);
+      transaction.update(context.db.collection('gymDrafts').doc(gym.id), { wizardStep: null });
     }),
 };
 
