@@ -121,6 +121,11 @@ service cloud.firestore {
       allow list: if isUser(resource.data.memberId) || canManageGym(resource.data.gymId);
     }
 
+    match /inboxes/{inboxId} {
+      // The id is that of the member or the gym whose unread messages the document counts.
+      allow get: if isUser(inboxId) || canManageGym(inboxId);
+    }
+
     match /messages/{messageId} {
       allow read: if isUser(resource.data.memberId) || canManageGym(resource.data.gymId);
     }

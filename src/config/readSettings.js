@@ -34,6 +34,7 @@ export function readSettings() {
       privacyUrl: variables.EXPO_PUBLIC_PRIVACY_URL,
       supportUrl: variables.EXPO_PUBLIC_SUPPORT_URL,
       mapsWebKey: variables.EXPO_PUBLIC_MAPS_WEB_KEY,
+      webPushKey: process.env.EXPO_PUBLIC_WEB_PUSH_KEY,
       mapsWebMapId: variables.EXPO_PUBLIC_MAPS_WEB_MAP_ID,
     },
   };
