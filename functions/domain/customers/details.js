@@ -55,6 +55,9 @@ export const editableDetailsSchema = newCustomerSchema.extend({
   marketingConsent: z.boolean(),
 });
 
+/** A dated note in the customer's history. */
+export const noteSchema = z.object({ note: z.string().trim().min(1).max(MAX_NOTES_LENGTH) });
+
 function addPhoneChecks(schema, countryCode) {
   const phoneSchema = schema.shape.phone.refine(
     (text) => !text || parsePhone(text, countryCode),

@@ -4,6 +4,10 @@ import { assertReason } from '../ReasonError.js';
 import { getConsentFields, parsePhoneFields } from './details.js';
 import { changeTags, MAX_TAGS_PER_CUSTOMER } from './tags.js';
 
+export function assertBirthDate(birthDate, today) {
+  assertReason(!birthDate || birthDate <= today, 'birth_date_in_future');
+}
+
 function changeConsent(account, marketingConsent, ruleContext) {
   if (marketingConsent === undefined || marketingConsent === account.customer.marketingConsent)
     return account;
@@ -19,9 +23,7 @@ function changeConsent(account, marketingConsent, ruleContext) {
 export function editDetails(account, { changes, previousValues }, ruleContext) {
   const { customer } = account;
   const { marketingConsent, ...values } = parsePhoneFields(changes, ruleContext.gym.countryCode);
-  assertReason(!values.birthDate || values.birthDate <= ruleContext.today, 'birth_date_in_future', {
-    field: 'birthDate',
-  });
+  assertBirthDate(values.birthDate, ruleContext.today);
 
   const fields = Object.keys(values).filter((field) => values[field] !== customer[field]);
   const conflictingFields = fields.filter((field) => previousValues[field] !== customer[field]);

@@ -2,7 +2,7 @@
 // listQueryKeys(text), which selects a small superset, and matchesSearch() makes the result exact.
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { listPrefixes, normalizeSearchText } from '../searchText.js';
-import { getTagKey } from './tags.js';
+import { getArchivedTagKey, getTagKey } from './tags.js';
 
 const WORD_KEY_LENGTH = 12;
 const PAIR_KEY_LENGTH = 4;
@@ -87,7 +87,7 @@ export function getSearchFields(customer) {
   return {
     sortName: normalizeSearchText(name),
     searchKeys: [...searchKeys],
-    tagKeys: archivedAt ? [] : tags.map(getTagKey),
+    tagKeys: tags.map(archivedAt ? getArchivedTagKey : getTagKey),
   };
 }
 

@@ -17,6 +17,11 @@ export function getTagKey(tag) {
   return tag.normalize('NFKC').toLowerCase();
 }
 
+/** An archived customer's tags get their own keys, which keeps the customer out of the tag's filter. */
+export function getArchivedTagKey(tag) {
+  return `ARCHIVED ${getTagKey(tag)}`;
+}
+
 export function findTag(tags, tag) {
   return tags.find((candidate) => getTagKey(candidate) === getTagKey(tag));
 }

@@ -1,0 +1,22 @@
+// A customer in a list: avatar, name, summary, and their standing unless a `control` takes its place.
+import { useCustomerText } from '../../hooks/useCustomerText';
+import ListRow from '../ListRow';
+import CustomerAvatar from './CustomerAvatar';
+import StandingBadge from './StandingBadge';
+
+export default function CustomerRow({ customer, sort, ...rowProps }) {
+  const { formatSummary } = useCustomerText();
+
+  return (
+    <ListRow
+      title={customer.name}
+      hint={formatSummary(customer, sort)}
+      isUserText
+      maxLines={2}
+      hasChevron={false}
+      leading={<CustomerAvatar customer={customer} />}
+      trailing={!rowProps.control && <StandingBadge customer={customer} style={{ maxWidth: '38%' }} />}
+      {...rowProps}
+    />
+  );
+}

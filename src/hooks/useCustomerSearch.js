@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { listQueryKeys, matchesSearch } from '../../functions/domain/customers/search';
+import { getCustomerSearchQuery } from '../services/backend/customers';
+import { useLiveList } from './useLiveQuery';
+import { useOwnerGym } from './useOwnerGym';
+
+const DEBOUNCE_MS = 120;
+
+/** Searches all of the gym's customers, archived ones included. Returns a live list; blank `text` matches nobody. */
+export function useCustomerSearch(text) {
+  const gym = useOwnerGym();
+  const [queriedText] = useDebounce(text, DEBOUNCE_MS);
+  const queryKeys = listQueryKeys(queriedText);
+  const list = useLiveList(queryKeys.length > 0 ? getCustomerSearchQuery(gym.id, queryKeys) : null);
+
+  // While the next query loads, the previous candidates are narrowed locally, so the list does not flash.
+  const [candidates, setCandidates] = useState(list.data);
+  if (list.status !== 'loading' && candidates !== list.data) setCandidates(list.data);
+  const matches = candidates.filter((customer) => matchesSearch(customer, text));
+
+  const { hasMore, loadMore } = list;
+  const needsNextPage = hasMore && matches.length === 0 && text === queriedText;
+  useEffect(() => {
+    if (needsNextPage) loadMore();
+  }, [needsNextPage, candidates, loadMore]);
+
+  function getStatus() {
+    if (matches.length > 0) return 'ready';
+    if (text !== queriedText || needsNextPage) return 'loading';
+    return list.status === 'ready' ? 'empty' : list.status;
+  }
+
+  return { ...list, data: matches, status: getStatus() };
+}

@@ -1,0 +1,101 @@
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { CUSTOMER_FILTERS, CUSTOMER_SORTS } from '../../../functions/domain/customers/listOptions.js';
+import { getTagKey } from '../../../functions/domain/customers/tags.js';
+
+export const CUSTOMER_PAGE_SIZE = 30;
+
+const MAX_DUPLICATES = 5;
+
+function buildCustomersQuery(db, gymId, ...constraints) {
+  return query(collection(db, 'customers'), where('gymId', '==', gymId), ...constraints);
+}
+
+function buildHistoryQuery(db, collectionName, { id, gymId }) {
+  return query(
+    collection(db, collectionName),
+    where('gymId', '==', gymId),
+    where('customerId', '==', id),
+    orderBy('at', 'desc'),
+  );
+}
+
+export function getCustomerQuery(customerId) {
+  return { key: ['customer', customerId], build: (db) => doc(db, 'customers', customerId) };
+}
+
+/** `filter` is one of CUSTOMER_FILTERS and `sort` a key of CUSTOMER_SORTS. A `tag` replaces the filter. */
+export function getCustomerListQuery(gymId, { filter = 'all', tag = null, sort = 'name' } = {}) {
+  const { field, direction } = CUSTOMER_SORTS[sort];
+  const condition = tag
+    ? where('tagKeys', 'array-contains', getTagKey(tag))
+    : where('filters', 'array-contains', filter);
+  return {
+    key: ['customers', gymId, filter, tag, sort],
+    build: (db) => buildCustomersQuery(db, gymId, condition, orderBy(field, direction)),
+    pageSize: CUSTOMER_PAGE_SIZE,
+  };
+}
+
+/** `queryKeys` is a non-empty result of listQueryKeys(). */
+export function getCustomerSearchQuery(gymId, queryKeys) {
+  return {
+    key: ['customerSearch', gymId, queryKeys],
+    build: (db) =>
+      buildCustomersQuery(
+        db,
+        gymId,
+        where('searchKeys', 'array-contains-any', queryKeys),
+        orderBy('sortName'),
+      ),
+    pageSize: CUSTOMER_PAGE_SIZE,
+  };
+}
+
+/** `duplicateKeys` holds the values of getDuplicateKeys(). */
+export function getDuplicatesQuery(gymId, duplicateKeys) {
+  const { build } = getCustomerSearchQuery(gymId, duplicateKeys);
+  return {
+    key: ['customerDuplicates', gymId, duplicateKeys],
+    fetch: (backend) => backend.fetchDocuments(query(build(backend.db), limit(MAX_DUPLICATES))),
+    keepPrevious: true,
+  };
+}
+
+/** Resolves to the number of customers by filter. */
+export function getFilterCountsQuery(gymId) {
+  async function fetchCounts(backend) {
+    const counts = await Promise.all(
+      CUSTOMER_FILTERS.map((filter) =>
+        backend.fetchCount(getCustomerListQuery(gymId, { filter }).build(backend.db)),
+      ),
+    );
+    return Object.fromEntries(CUSTOMER_FILTERS.map((filter, index) => [filter, counts[index]]));
+  }
+  return { key: ['customerFilterCounts', gymId], fetch: fetchCounts };
+}
+
+/** Resolves to `[{ tag, count }]`. */
+export function getTagCountsQuery(gymId) {
+  return {
+    key: ['customerTagCounts', gymId],
+    fetch: (backend) => backend.callEndpoint('listCustomerTags', { gymId }),
+  };
+}
+
+export function getCustomerEventsQuery(customer) {
+  return {
+    key: ['customerEvents', customer.id],
+    build: (db) => buildHistoryQuery(db, 'customerEvents', customer),
+  };
+}
+
+export function getRecentVisitCountQuery(customer, startInstant) {
+  return {
+    key: ['recentVisitCount', customer.id, customer.visitCount, startInstant],
+    fetch: (backend) =>
+      backend.fetchCount(
+        query(buildHistoryQuery(backend.db, 'visits', customer), where('at', '>=', startInstant)),
+      ),
+    keepPrevious: true,
+  };
+}
