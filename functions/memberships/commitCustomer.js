@@ -68,15 +68,20 @@ export async function commitCustomer(context, transaction, customerId, applyRule
   return commitAccount(context, transaction, before, after);
 }
 
-/** Moves the loaded account `removed` into `kept` and deletes its customer. `details` are the merged fields. */
-export async function commitMerge(context, transaction, { kept, removed: loadedAccount, details }) {
+/**
+ * Moves the loaded account `removed` into `kept` and deletes its customer. `details` are the merged detail
+ * fields, and `applyRule(account, ruleContext)` may change the merged account before it is stored.
+ */
+export async function commitMerge(context, transaction, merge) {
+  const { kept, removed: loadedAccount, details, applyRule = (account) => account } = merge;
+  const ruleContext = getRuleContext(context);
   const removedId = loadedAccount.customer.id;
   const [visits, events] = await Promise.all([
     readCustomerDocuments(context, transaction, 'visits', removedId),
     readCustomerDocuments(context, transaction, 'customerEvents', removedId),
   ]);
   const removed = { ...loadedAccount, visits, events };
-  const merged = mergeAccounts(kept, { removed, details }, getRuleContext(context));
+  const merged = applyRule(mergeAccounts(kept, { removed, details }, ruleContext), ruleContext);
   const account = await commitAccount(context, transaction, combineAccounts(kept, removed), merged);
   transaction.delete(context.db.collection('customers').doc(removedId));
   return account;

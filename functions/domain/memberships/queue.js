@@ -2,7 +2,7 @@
 import { addDays, countDaysBetween, getLatestDate } from '../calendar.js';
 import { assertReason } from '../ReasonError.js';
 import { getMembership, setMembership } from './account.js';
-import { isDayPass, isOpen, isPack } from './membershipState.js';
+import { getMembershipStatus, isDayPass, isOpen, isPack } from './membershipState.js';
 import { reschedule, sortByField } from './schedule.js';
 
 /** Each of `moves` is `{ membership, oldEndDate }` for a membership whose end date has been changed. */
@@ -21,17 +21,27 @@ function getFollowerStartDate(follower, moves, today) {
   return getLatestDate(startDate, ...blockingMoves.map(({ membership }) => addDays(membership.endDate, 1)));
 }
 
+function isMovable(membership, today) {
+  if (membership.usedUpDate || isDayPass(membership.plan)) return false;
+  return membership.cutoffDate === null || getMembershipStatus(membership, today) === 'upcoming';
+}
+
+function moveMembership(membership, startDate) {
+  const dayCount = countDaysBetween(membership.startDate, startDate);
+  const cutoffDate = membership.cutoffDate && addDays(membership.cutoffDate, dayCount);
+  return reschedule(membership, { startDate, cutoffDate });
+}
+
 /** Moves the memberships that follow `leaderId`, whose end date was `oldEndDate`. */
 export function moveFollowers(account, leaderId, oldEndDate, { today }) {
   const movableMemberships = account.memberships.filter(
-    ({ id, cutoffDate, usedUpDate, plan }) =>
-      id !== leaderId && !cutoffDate && !usedUpDate && !isDayPass(plan),
+    (membership) => membership.id !== leaderId && isMovable(membership, today),
   );
   const moves = [{ membership: getMembership(account, leaderId), oldEndDate }];
   for (const follower of sortByField(movableMemberships, 'startDate')) {
     const startDate = getFollowerStartDate(follower, moves, today);
     if (startDate === follower.startDate) continue;
-    moves.push({ membership: reschedule(follower, { startDate }), oldEndDate: follower.endDate });
+    moves.push({ membership: moveMembership(follower, startDate), oldEndDate: follower.endDate });
   }
   return moves.reduce((result, { membership }) => setMembership(result, membership), account);
 }
