@@ -14,6 +14,7 @@ const environmentSchema = z
   .object({
     HASH_SECRET: z.string().min(32),
     APP_URL: baseUrlSchema,
+    APP_SCHEMES: listSchema.prefault('gymnook'),
     API_URL: baseUrlSchema,
     PHOTO_URL: baseUrlSchema.optional(),
     SMTP_URL: z.url().optional(),
@@ -37,6 +38,7 @@ export function readSettings(environment) {
   return {
     hashSecret: values.HASH_SECRET,
     appUrl: values.APP_URL,
+    appSchemes: values.APP_SCHEMES.map((scheme) => scheme.toLowerCase()),
     apiUrl: values.API_URL,
     photoUrl: values.PHOTO_URL ?? `${values.API_URL}/photo`,
     smtp: values.SMTP_URL

@@ -4,6 +4,7 @@ import { describeIssue } from '../domain/schemas.js';
 import { canManageGym } from './canManageGym.js';
 import { readDocument } from './documents.js';
 import { enforceRateLimit } from './enforceRateLimit.js';
+import { isDeletedUser } from './isDeletedUser.js';
 
 const DEFAULT_RATE_LIMIT = { maxCount: 300, windowMinutes: 1 };
 
@@ -14,11 +15,10 @@ function parseInput(schema, data) {
   throw new ReasonError(reason, details);
 }
 
-// An ID token outlives its account by up to an hour, and callables do not check revocation.
-async function assertNotDeleted({ db, caller }) {
-  if (!caller.uid) return;
-  const tombstone = await readDocument(db.collection('deletedUsers').doc(caller.uid));
-  assertReason(!tombstone, 'account_deleted');
+// Callables do not check whether a token was revoked.
+async function assertNotDeleted(context) {
+  const { uid } = context.caller;
+  assertReason(!uid || !(await isDeletedUser(context, uid)), 'account_deleted');
 }
 
 async function readManagedGym({ db, caller }, gymId) {

@@ -1,0 +1,8 @@
+import { readDocuments } from '../runtime/documents.js';
+
+/** Returns the customer of `gymId` that is linked to the account `userId`, or null. */
+export async function readLinkedCustomer({ db }, { gymId, userId }, transaction) {
+  const query = db.collection('customers').where('gymId', '==', gymId).where('userId', '==', userId);
+  const [customer = null] = await readDocuments(query.limit(1), transaction);
+  return customer;
+}
