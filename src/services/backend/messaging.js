@@ -1,0 +1,55 @@
+// A thread key is { gymId, memberId }.
+import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import { getThreadId } from '../../../functions/domain/messaging/threads.js';
+
+// An Inbox row also reads the person's customer record, so a page costs twice this many reads.
+const THREAD_PAGE_SIZE = 18;
+const INBOX_ID_FIELDS = { member: 'memberId', owner: 'gymId' };
+
+/** `inboxId` is the member's or the gym's id. */
+export function getInboxQuery(inboxId) {
+  return { key: ['inbox', inboxId], build: (db) => doc(db, 'inboxes', inboxId), persist: true };
+}
+
+export function getThreadsQuery(role, inboxId) {
+  return {
+    key: ['threads', inboxId],
+    build: (db) =>
+      query(
+        collection(db, 'threads'),
+        where(INBOX_ID_FIELDS[role], '==', inboxId),
+        orderBy('lastMessageAt', 'desc'),
+      ),
+    pageSize: THREAD_PAGE_SIZE,
+    persist: true,
+  };
+}
+
+export function getThreadQuery(threadKey) {
+  const threadId = getThreadId(threadKey);
+  return { key: ['thread', threadId], build: (db) => doc(db, 'threads', threadId), persist: true };
+}
+
+export function getMessagesQuery({ gymId, memberId }) {
+  return {
+    key: ['messages', gymId, memberId],
+    build: (db) =>
+      query(
+        collection(db, 'messages'),
+        where('gymId', '==', gymId),
+        where('memberId', '==', memberId),
+        orderBy('sequence', 'desc'),
+      ),
+    persist: true,
+  };
+}
+
+/** Lists the one customer record that is linked to the thread's member, if any. */
+export function getThreadCustomerQuery({ gymId, memberId }) {
+  return {
+    key: ['threadCustomer', gymId, memberId],
+    build: (db) =>
+      query(collection(db, 'customers'), where('gymId', '==', gymId), where('userId', '==', memberId)),
+    pageSize: 1,
+  };
+}
