@@ -1,7 +1,7 @@
 // The fields that describe a customer as a person. The membership rules derive all other fields.
 import { z } from 'zod';
 import { createOptionalTextSchema } from '../listings/optionalText.js';
-import { parsePhone } from '../phone.js';
+import { formatPhone, parsePhone } from '../phone.js';
 import { assertReason } from '../ReasonError.js';
 import { dateSchema, emailSchema } from '../schemas.js';
 import { changeTags } from './tags.js';
@@ -72,7 +72,16 @@ export function createNewCustomerFormSchema(countryCode) {
 }
 
 export function createDetailsFormSchema(countryCode) {
-  return addPhoneChecks(editableDetailsSchema, countryCode);
+  return z.object({ customer: addPhoneChecks(editableDetailsSchema, countryCode) });
+}
+
+/** Returns the editable fields of `customer` as a form shows them. */
+export function getDetailsFormValues(customer, countryCode) {
+  const entries = Object.keys(editableDetailsSchema.shape).map((field) => {
+    const value = customer[field] ?? '';
+    return [field, value && PHONE_FIELDS.includes(field) ? formatPhone(value, countryCode) : value];
+  });
+  return { ...Object.fromEntries(entries), birthDate: customer.birthDate };
 }
 
 /** Returns the defined fields of `input`, with its phone numbers in E.164. */

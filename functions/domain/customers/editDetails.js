@@ -4,6 +4,21 @@ import { assertReason } from '../ReasonError.js';
 import { getConsentFields, parsePhoneFields } from './details.js';
 import { changeTags, MAX_TAGS_PER_CUSTOMER } from './tags.js';
 
+function pickFields(object, fields) {
+  return Object.fromEntries(fields.map((field) => [field, object[field]]));
+}
+
+function listChangedFields(customer, values) {
+  return Object.keys(values).filter((field) => values[field] !== customer[field]);
+}
+
+/** Returns the input of editDetails() that turns `customer` into the validated `formValues`. */
+export function buildEdit(customer, formValues, countryCode) {
+  const values = parsePhoneFields(formValues, countryCode);
+  const fields = listChangedFields(customer, values);
+  return { changes: pickFields(values, fields), previousValues: pickFields(customer, fields) };
+}
+
 export function assertBirthDate(birthDate, today) {
   assertReason(!birthDate || birthDate <= today, 'birth_date_in_future');
 }
@@ -25,9 +40,11 @@ export function editDetails(account, { changes, previousValues }, ruleContext) {
   const { marketingConsent, ...values } = parsePhoneFields(changes, ruleContext.gym.countryCode);
   assertBirthDate(values.birthDate, ruleContext.today);
 
-  const fields = Object.keys(values).filter((field) => values[field] !== customer[field]);
+  const fields = listChangedFields(customer, values);
   const conflictingFields = fields.filter((field) => previousValues[field] !== customer[field]);
-  assertReason(conflictingFields.length === 0, 'customer_changed', { fields: conflictingFields });
+  assertReason(conflictingFields.length === 0, 'customer_changed', {
+    storedValues: pickFields(customer, conflictingFields),
+  });
 
   const consented = changeConsent(account, marketingConsent, ruleContext);
   if (fields.length === 0) return consented;

@@ -36,6 +36,14 @@ export function getCustomerListQuery(gymId, { filter = 'all', tag = null, sort =
   };
 }
 
+export function getLastModifiedCustomerQuery(gymId) {
+  return {
+    key: ['lastModifiedCustomer', gymId],
+    build: (db) => buildCustomersQuery(db, gymId, orderBy('modifiedAt', 'desc')),
+    pageSize: 1,
+  };
+}
+
 /** `queryKeys` is a non-empty result of listQueryKeys(). */
 export function getCustomerSearchQuery(gymId, queryKeys) {
   return {
