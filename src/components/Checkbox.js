@@ -7,11 +7,21 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Checkbox({ label, hint, error, value, onChange, isDisabled, style }) {
+export default function Checkbox({
+  label,
+  accessibilityLabel,
+  hint,
+  error,
+  value,
+  onChange,
+  isDisabled,
+  style,
+}) {
   return (
     <Field error={error} style={style}>
       <Touchable
         role="checkbox"
+        label={accessibilityLabel}
         isChecked={Boolean(value)}
         isDisabled={isDisabled}
         onPress={() => onChange(!value)}

@@ -2,12 +2,14 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 
-export default function ChipRow({ isWrapping = false, style, children }) {
+/** `isFocusable` lets a keyboard scroll a row of static chips. */
+export default function ChipRow({ isWrapping = false, isFocusable = false, style, children }) {
   if (isWrapping) return <View style={[styles.wrapping, style]}>{children}</View>;
 
   return (
     <ScrollView
       horizontal
+      tabIndex={isFocusable ? 0 : undefined}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scroller, style]}

@@ -10,7 +10,7 @@ import { ListRow, Notice, QueryState, RowGroup, SearchField, SectionHeader, Skel
 
 const DEBOUNCE_MS = 200;
 
-function getDeviceCountryCode() {
+export function getDeviceCountryCode() {
   // A region can also be a numeric area, such as 419 for Latin America.
   return getLocales().find(({ regionCode }) => regionCode?.length === 2)?.regionCode ?? null;
 }
@@ -33,7 +33,7 @@ function PlaceList({ places, icon, onSelect }) {
   );
 }
 
-function PlaceResults({ text, countryCode, onSelect }) {
+export function PlaceResults({ text, countryCode, maxCount, onSelect }) {
   const { t } = useTranslation();
   const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
   const query = useFetch(getPlaceSearchQuery(debouncedText, countryCode));
@@ -51,7 +51,9 @@ function PlaceResults({ text, countryCode, onSelect }) {
           {!country && places.length === 0 && (
             <Notice tone="neutral" message={t('discover.places.noMatch')} />
           )}
-          {places.length > 0 && <PlaceList places={places} icon="location-outline" onSelect={onSelect} />}
+          {places.length > 0 && (
+            <PlaceList places={places.slice(0, maxCount)} icon="location-outline" onSelect={onSelect} />
+          )}
         </>
       )}
     </QueryState>
