@@ -5,6 +5,7 @@ import { readSettings } from './src/config/readSettings';
 import MissingSettingsScreen from './src/screens/MissingSettingsScreen';
 import { createBackend } from './src/services/backend/createBackend';
 import { createFirebase } from './src/services/backend/createFirebase';
+import { createPushService } from './src/services/device/createPushService';
 import location from './src/services/device/location';
 import MapView from './src/services/device/MapView';
 
@@ -18,6 +19,7 @@ if (missingNames.length > 0) {
     clock: { now: Date.now },
     location,
     MapView,
+    push: createPushService(settings),
     settings,
   };
   registerRootComponent(() => <App services={services} />);

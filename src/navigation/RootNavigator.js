@@ -8,6 +8,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import MessagingRuntime from '../components/messaging/MessagingRuntime';
 import { isTab } from '../constants/tabs';
 import { useSessionSync } from '../hooks/useSessionSync';
 import { useDirection, usePalette } from '../hooks/useTheme';
@@ -63,6 +64,7 @@ export default function RootNavigator() {
           </Stack.Screen>
         ))}
       </Stack.Navigator>
+      <MessagingRuntime />
     </NavigationContainer>
   );
 }

@@ -7,6 +7,7 @@ import Logo from '../components/Logo';
 import { getTabRole, MEMBER_TABS, OWNER_PHONE_TABS, OWNER_RAIL_TABS } from '../constants/tabs';
 import { SPACING } from '../constants/theme';
 import { useStyles } from '../hooks/useTheme';
+import { useUnreadCount } from '../hooks/useUnreadCount';
 import { useSession } from '../stores/session';
 import TabButton from './TabButton';
 
@@ -31,7 +32,7 @@ export default function TabBar({ state, navigation, insets, isRail }) {
   const styles = useStyles(createStyles);
   const focusedName = state.routes[state.index].name;
   const role = useRoleOfTab(focusedName);
-  const unreadCount = 0;
+  const unreadCount = useUnreadCount(role);
   const tabNames = getVisibleTabs(role, isRail).filter((name) => state.routeNames.includes(name));
   const selectedName = tabNames.includes(focusedName) ? focusedName : 'More';
 
