@@ -4,6 +4,7 @@
 // Each opt-out therefore lists in `holderIds` the hashes of whoever may withdraw it: the address whose link made
 // it, and the account that was linked at the time.
 import { z } from 'zod';
+import { readLinkedCustomer } from '../accounts/readLinkedCustomer.js';
 import { getMarketingOptOutId, getOptOutReference, listMarketingOptOutIds } from '../deliveries/optOuts.js';
 import { readRecipients } from '../deliveries/recipients.js';
 import { getConsentFields } from '../domain/customers/details.js';
@@ -78,17 +79,11 @@ export function setAddressConsent(context, { customerId, optOutId }, marketingCo
   });
 }
 
-async function findOwnCustomer({ db, caller }, gymId, transaction) {
-  const query = db.collection('customers').where('gymId', '==', gymId).where('userId', '==', caller.uid);
-  const [customer = null] = await readDocuments(query.limit(1), transaction);
-  return customer;
-}
-
 export const getGymConsent = {
   access: 'user',
   schema: gymInputSchema,
   async handle(context, { gymId }) {
-    const customer = await findOwnCustomer(context, gymId);
+    const customer = await readLinkedCustomer(context, { gymId, userId: context.caller.uid });
     const gym = customer && (await readDocument(context.db.collection('gyms').doc(gymId)));
     if (!gym) return null;
     const [{ hasOptedOut, hasStoppedSms }] = await readRecipients(context, [{ customer }]);
@@ -105,7 +100,7 @@ export const setGymConsent = {
     const context = { ...callerContext, gym: await readDocument(db.collection('gyms').doc(gymId)) };
     const holderId = getMarketingOptOutId(context, gymId, caller.uid);
     await db.runTransaction(async (transaction) => {
-      const customer = await findOwnCustomer(context, gymId, transaction);
+      const customer = await readLinkedCustomer(context, { gymId, userId: caller.uid }, transaction);
       assertReason(context.gym && customer, 'not_found');
       const decision = { customer, holderId, optOuts: await readOptOuts(context, transaction, customer) };
       if (marketingConsent)
