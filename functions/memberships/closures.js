@@ -4,8 +4,8 @@ import { FieldPath } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { MINUTE_MS } from '../domain/calendar.js';
 import { applyClosure, getClosureThresholdDate } from '../domain/memberships/adjustments.js';
-import { assertDateInRange, assertValidPause } from '../domain/memberships/limits.js';
-import { dateRangeShape } from '../domain/memberships/schemas.js';
+import { assertDateInRange } from '../domain/memberships/limits.js';
+import { closureSchema } from '../domain/memberships/schemas.js';
 import { gymInputSchema } from '../domain/schemas.js';
 import { forEachPage, readDocument, readDocuments } from '../runtime/documents.js';
 import { commitCustomer, getRuleContext } from './commitCustomer.js';
@@ -75,9 +75,8 @@ async function openRun(context, { gymId, startDate, endDate }) {
 /** The caller repeats this until the result's `isDone` is true. */
 export const extendForClosure = {
   access: 'owner',
-  schema: gymInputSchema.extend(dateRangeShape),
+  schema: closureSchema.safeExtend(gymInputSchema.shape),
   async handle(context, input) {
-    assertValidPause(input);
     assertDateInRange(input.startDate, getRuleContext(context));
     const { isDone, checkedCount, extendedCount } = await processNextPage(
       context,

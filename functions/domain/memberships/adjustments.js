@@ -90,7 +90,6 @@ export function getClosureThresholdDate(closure, today) {
 /** Gives back the days lost to a closure. Pauses count as a union of days, so a repeat changes nothing. */
 export function applyClosure(account, { startDate, endDate }, ruleContext) {
   const closure = { startDate, endDate };
-  assertValidPause(closure);
   const thresholdDate = getClosureThresholdDate(closure, ruleContext.today);
   const affectedMemberships = sortByField(account.memberships, 'startDate').filter(
     (membership) =>

@@ -95,8 +95,13 @@ export function isDeskPayment({ method }) {
   return method !== 'card_online';
 }
 
-export function refundDeskPayment(account, input, ruleContext) {
-  assertReason(isDeskPayment(getTransaction(account, input.transactionId)), 'not_desk_payment');
+/** Reserves and settles in one step. */
+export function refundPayment(account, input, ruleContext) {
   const refund = { ...input, refundId: ruleContext.createId() };
   return settleRefund(reserveRefund(account, refund, ruleContext), refund, ruleContext);
+}
+
+export function refundDeskPayment(account, input, ruleContext) {
+  assertReason(isDeskPayment(getTransaction(account, input.transactionId)), 'not_desk_payment');
+  return refundPayment(account, input, ruleContext);
 }

@@ -4,13 +4,21 @@ import { assertReason } from '../ReasonError.js';
 import { endDateFor } from '../terms.js';
 import { addEvent, setMembership, setTransaction, updateCustomer } from './account.js';
 import { assertAmountWithin, assertDateInRange } from './limits.js';
+import { isPack } from './membershipState.js';
 import { buildMembership, buildTransaction } from './records.js';
+import { hasOverlap } from './schedule.js';
 import { findLastTerm, summarizeMemberships } from './summary.js';
 
 /** The later of today and the last covered day + 1. A pack runs out by visits, so it delays nothing. */
 export function getDefaultStartDate({ terms }, today) {
   const lastTerm = findLastTerm(terms.filter((term) => term.visitsLeft === null && !term.isDayPass));
   return lastTerm ? getLatestDate(today, addDays(lastTerm.endDate, 1)) : today;
+}
+
+/** Returns the unlimited term whose days a sale of `plan` over `range` would cover a second time, or null. */
+export function findOverlappedTerm({ terms }, plan, range) {
+  if (isPack(plan)) return null;
+  return terms.find((term) => term.visitsLeft === null && hasOverlap(term, range)) ?? null;
 }
 
 function getDiscountMinor(priceMinor, discount) {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { amountMinorSchema } from '../money.js';
 import { dateSchema, gymRequestSchema, idSchema } from '../schemas.js';
 import { MAX_ADDED_DAYS, MAX_NOTE_LENGTH } from './limits.js';
+import { countRangeDays } from './schedule.js';
 
 export const DESK_METHODS = ['cash', 'other'];
 
@@ -25,6 +26,15 @@ export const discountSchema = z.discriminatedUnion('type', [
 ]);
 
 export const dateRangeShape = { startDate: dateSchema, endDate: dateSchema };
+
+export const closureSchema = z
+  .object(dateRangeShape)
+  .refine(({ startDate, endDate }) => startDate <= endDate, { path: ['endDate'], error: 'end_before_start' })
+  .refine((range) => countRangeDays(range) <= MAX_ADDED_DAYS, {
+    path: ['endDate'],
+    error: 'period_too_long',
+    params: { max: MAX_ADDED_DAYS },
+  });
 
 /** What a sale and a plan change share. A null `paidMinor` pays in full. */
 export const saleShape = {

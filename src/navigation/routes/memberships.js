@@ -1,1 +1,8 @@
-export default [];
+export default [
+  {
+    name: 'Receipt',
+    path: 'receipts/:transactionId',
+    access: 'user',
+    load: () => import('../../screens/memberships/ReceiptScreen'),
+  },
+];

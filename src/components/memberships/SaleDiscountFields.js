@@ -1,0 +1,45 @@
+// A sale's discount, as an amount or a percentage.
+import { useTranslation } from 'react-i18next';
+import { Column, FormField, Notice, SegmentedControl } from '..';
+import { SPACING } from '../../constants/theme';
+import { useMembershipText } from '../../hooks/useMembershipText';
+import { useOwnerGym } from '../../hooks/useOwnerGym';
+import MoneyField from '../plans/MoneyField';
+
+const DISCOUNT_TYPES = ['amount', 'percent'];
+
+export default function SaleDiscountFields({ saleForm }) {
+  const { t } = useTranslation();
+  const { currency } = useOwnerGym();
+  const { formatExactAmount } = useMembershipText();
+  const { form, choices, quote, updateChoices } = saleForm;
+  const inputProps =
+    choices.discountType === 'percent' ? { suffix: '%', inputMode: 'decimal' } : { as: MoneyField, currency };
+
+  return (
+    <Column gap="sm" style={{ paddingBottom: SPACING.sm }}>
+      <SegmentedControl
+        label={t('memberships.sale.discountType')}
+        options={DISCOUNT_TYPES.map((value) => ({
+          value,
+          label: t(`memberships.sale.discountTypes.${value}`),
+        }))}
+        value={choices.discountType}
+        onChange={(discountType) => updateChoices({ discountType })}
+      />
+      <FormField
+        control={form.control}
+        name="discountValue"
+        label={t('memberships.sale.discount')}
+        autoFocus
+        {...inputProps}
+      />
+      {quote.discountMinor > quote.priceMinor && (
+        <Notice
+          isPlain
+          message={t('errors.discount_exceeds_price', { amount: formatExactAmount(quote.priceMinor) })}
+        />
+      )}
+    </Column>
+  );
+}
