@@ -1,3 +1,5 @@
+import { parsePhone } from '../../functions/domain/phone.js';
+import { SendError } from '../../functions/ports/SendError.js';
 import { hashWithSecret } from '../../functions/runtime/hashWithSecret.js';
 
 const SIGNATURE_HEADER = 'x-sms-signature';
@@ -17,6 +19,7 @@ export function createInboundRequest(settings, { from, text }) {
 export default function createFakeSms({ outbox, settings }) {
   return {
     async send({ to, text }) {
+      if (parsePhone(to) !== to) throw new SendError('rejected');
       await outbox.record({ channel: 'sms', to, text });
     },
     async parseInbound({ headers, rawBody }) {
