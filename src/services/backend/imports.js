@@ -1,0 +1,23 @@
+import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import { isImportActive } from '../../../functions/domain/imports/status.js';
+
+export function getImportListQuery(gymId) {
+  return {
+    key: ['imports', gymId],
+    pageSize: 10,
+    build: (db) =>
+      query(collection(db, 'imports'), where('gymId', '==', gymId), orderBy('createdAt', 'desc')),
+  };
+}
+
+export function getImportQuery(importId) {
+  return { key: ['import', importId], build: (db) => doc(db, 'imports', importId) };
+}
+
+/** Advances an import or its undo until it has finished. */
+export async function finishImport(backend, { gymId, importId }) {
+  let progress;
+  do {
+    progress = await backend.callEndpoint('continueImport', { gymId, importId });
+  } while (isImportActive(progress));
+}
