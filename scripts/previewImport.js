@@ -86,7 +86,6 @@ async function printPreview() {
       ),
   };
   console.log(JSON.stringify(preview, null, 2));
-  if (preview.questions.length > 0) return;
   for (const warning of records.flatMap((record) => record.warnings)) {
     console.error(`${t('row', warning)}: ${t(`warnings.${warning.reason}`, warning)}`);
   }

@@ -1,3 +1,4 @@
+import { getTagKey, MAX_TAGS_PER_GYM } from '../customers/tags.js';
 import { assertReason } from '../ReasonError.js';
 
 export const MAX_IMPORT_ROWS = 20_000;
@@ -13,4 +14,13 @@ export function assertTermCount({ name, terms }) {
     name,
     max: MAX_TERMS_PER_CUSTOMER,
   });
+}
+
+export function listDistinctTags(records) {
+  const tagsByKey = new Map(records.flatMap(({ tags }) => tags.map((tag) => [getTagKey(tag), tag])));
+  return [...tagsByKey.values()];
+}
+
+export function assertTagCount(tags) {
+  assertReason(tags.length <= MAX_TAGS_PER_GYM, 'import_too_many_tags', { max: MAX_TAGS_PER_GYM });
 }

@@ -1,6 +1,10 @@
 // Reads a sheet's rows into one record per person.
 import { createPersonIndex } from '../../../functions/domain/imports/identity.js';
-import { assertTermCount } from '../../../functions/domain/imports/limits.js';
+import {
+  assertTagCount,
+  assertTermCount,
+  listDistinctTags,
+} from '../../../functions/domain/imports/limits.js';
 import { joinRecords, SINGLE_VALUE_FIELDS } from '../../../functions/domain/imports/matching.js';
 import { assertReason, ReasonError } from '../../../functions/domain/ReasonError.js';
 import { getCellLine, isBlankRow } from './cells.js';
@@ -82,5 +86,6 @@ export async function readRecords(rows, layout, options) {
   }
 
   await forEachInSlices(readers, handleRow, options);
+  assertTagCount(listDistinctTags(records));
   return { records, rejected, questions };
 }

@@ -154,7 +154,8 @@ function readTerms(reader, options) {
   const sourceLines = ['plan', 'startDate', 'endDate', 'visitsLeft']
     .flatMap(reader.listValues)
     .map(formatNoteLine);
-  return [{ planName, startDate, endDate, visitsLeft, sourceLines }];
+  const isAwaitingDateOrder = !endDate && getLimitText(reader, 'endDate') !== '';
+  return [{ planName, startDate, endDate, visitsLeft, sourceLines, isAwaitingDateOrder }];
 }
 
 /** Returns the row's record, or throws a ReasonError that says why the row is rejected. */

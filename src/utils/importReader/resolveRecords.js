@@ -35,7 +35,7 @@ function resolveRecord(record, getFilePlan, options) {
   const terms = [];
   let hasOpenEndedTerm = false;
 
-  for (const term of record.terms) {
+  for (const term of record.terms.filter(({ isAwaitingDateOrder }) => !isAwaitingDateOrder)) {
     const filePlan = getFilePlan(term);
     const { endDate, isOpenEnded } = resolveEndDate(term, filePlan.plan, options);
     hasOpenEndedTerm ||= isOpenEnded;

@@ -142,6 +142,11 @@ describe('refused files', () => {
       'import_workbook_too_large',
     ],
     ['too many rows', `Name\n${'Ana\n'.repeat(MAX_IMPORT_ROWS + 1)}`, 'import_too_many_rows'],
+    [
+      'too many tags',
+      `Name,Tags\n${Array.from({ length: 101 }, (_value, index) => `Ana,t${index}\n`).join('')}`,
+      'import_too_many_tags',
+    ],
     ['too many columns', `Name${',x'.repeat(300)}\nAna`, 'import_too_many_columns'],
   ];
   for (const [name, content, reason] of cases) {
