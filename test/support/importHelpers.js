@@ -62,3 +62,18 @@ export async function createBooksTranslator(language = 'en') {
   const translation = { books: await readStrings('books'), imports: await readStrings('imports') };
   return createInstance().init({ lng: language, resources: { [language]: { translation } } });
 }
+
+/** Picks `file` on the import screen of a Playwright `page`. `file` is a fixture's name or a file payload. */
+export async function chooseImportFile(page, file) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Choose a file' }).click(),
+  ]);
+  await fileChooser.setFiles(typeof file === 'string' ? getImportFixturePath(file) : file);
+}
+
+export async function pasteImportCells(page, text) {
+  await page.getByRole('button', { name: 'Paste cells' }).click();
+  await page.getByRole('textbox', { name: 'Cells' }).fill(text);
+  await page.getByRole('dialog').getByRole('button', { name: 'Continue' }).click();
+}

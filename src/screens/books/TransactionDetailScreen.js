@@ -1,0 +1,5 @@
+import TransactionDetail from '../../components/books/TransactionDetail';
+
+export default function TransactionDetailScreen({ route }) {
+  return <TransactionDetail transactionId={route.params.transactionId} />;
+}
