@@ -4,6 +4,7 @@ import { getThreadId } from '../../../functions/domain/messaging/threads.js';
 
 // An Inbox row also reads the person's customer record, so a page costs twice this many reads.
 const THREAD_PAGE_SIZE = 18;
+const MESSAGE_PAGE_SIZE = 30;
 const INBOX_ID_FIELDS = { member: 'memberId', owner: 'gymId' };
 
 /** `inboxId` is the member's or the gym's id. */
@@ -40,6 +41,7 @@ export function getMessagesQuery({ gymId, memberId }) {
         where('memberId', '==', memberId),
         orderBy('sequence', 'desc'),
       ),
+    pageSize: MESSAGE_PAGE_SIZE,
     persist: true,
   };
 }

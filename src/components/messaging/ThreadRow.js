@@ -1,0 +1,90 @@
+// One thread in Messages or Inbox: who it is with, its last message and what is unread or unsent.
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Badge, Column, CountBadge, Icon, Row, Text, Touchable } from '..';
+import { BLOCKED_BY_FIELDS, UNREAD_FIELDS } from '../../../functions/domain/messaging/threads';
+import { SPACING } from '../../constants/theme';
+import { useLiveList } from '../../hooks/useLiveQuery';
+import { useStyles } from '../../hooks/useTheme';
+import { getThreadCustomerQuery } from '../../services/backend/messaging';
+import StandingBadge from '../customers/StandingBadge';
+
+function getPreview(t, thread, role) {
+  const preview = thread.lastMessagePreview || (thread.lastMessageHasPhoto ? t('messaging.photo') : '');
+  return preview && thread.lastSenderRole === role ? t('messaging.ownPreview', { preview }) : preview;
+}
+
+function getTimeLabel(t, { queueStatus }, time, isUnread) {
+  if (queueStatus === 'failed') return { text: t('messaging.status.notSent'), tone: 'danger' };
+  if (queueStatus === 'sending') return { text: t('messaging.status.sending'), tone: 'secondary' };
+  return { text: time, tone: isUnread ? 'accent' : 'secondary' };
+}
+
+export default function ThreadRow({ thread, role, time, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const isOwner = role === 'owner';
+  const [customer] = useLiveList(isOwner ? getThreadCustomerQuery(thread) : null).data;
+  const name = isOwner ? thread.memberName : thread.gymName;
+  const unreadCount = thread[UNREAD_FIELDS[role]];
+  const isUnread = unreadCount > 0;
+  const isBlocked = thread[BLOCKED_BY_FIELDS[role]];
+  const timeLabel = getTimeLabel(t, thread, time, isUnread);
+
+  return (
+    <Touchable
+      isSelected={isSelected || undefined}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <Avatar name={name} source={isOwner ? null : thread.gymPhotoUrl} size={48} />
+      <Column gap={2} isFlexible>
+        <Row style={styles.line}>
+          <Row isFlexible>
+            <Text variant="bodyStrong" isUserText numberOfLines={1}>
+              {thread.isMemberDeleted ? t('messaging.deletedUser') : (name ?? t('messaging.thread.title'))}
+            </Text>
+            {isBlocked ? (
+              <Badge label={t('messaging.blocked')} tone="neutral" />
+            ) : (
+              customer && <StandingBadge customer={customer} />
+            )}
+          </Row>
+          <Text variant="small" tone={timeLabel.tone} style={styles.time}>
+            {timeLabel.text}
+          </Text>
+        </Row>
+        <Row gap="xs" style={styles.line}>
+          {thread.lastMessageHasPhoto && <Icon name="image-outline" size={16} tone="secondary" />}
+          <Text
+            variant={isUnread ? 'label' : 'caption'}
+            tone={isUnread ? 'default' : 'secondary'}
+            isUserText
+            numberOfLines={1}
+          >
+            {getPreview(t, thread, role)}
+          </Text>
+          {isUnread && (
+            <View role="img" aria-label={t('messaging.unread', { count: unreadCount })} style={styles.count}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+const createStyles = (palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingVertical: SPACING.gap,
+    paddingHorizontal: SPACING.md,
+  },
+  selected: { backgroundColor: palette.surface },
+  line: { minHeight: 24 },
+  time: { flexShrink: 0 },
+  count: { marginStart: 'auto' },
+});
