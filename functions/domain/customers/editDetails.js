@@ -1,7 +1,7 @@
 // The owner's changes to a customer's details, as rules over an account.
 import { addEvent, updateCustomer } from '../memberships/account.js';
 import { assertReason } from '../ReasonError.js';
-import { getConsentFields, parsePhoneFields } from './details.js';
+import { parsePhoneFields } from './details.js';
 import { changeTags, MAX_TAGS_PER_CUSTOMER } from './tags.js';
 
 function pickFields(object, fields) {
@@ -27,7 +27,12 @@ function changeConsent(account, marketingConsent, ruleContext) {
   if (marketingConsent === undefined || marketingConsent === account.customer.marketingConsent)
     return account;
   assertReason(!marketingConsent || !account.customer.optedOutAt, 'customer_opted_out');
-  const updated = updateCustomer(account, getConsentFields(marketingConsent, ruleContext));
+  // A withdrawal is dated too, which tells it apart from never having been asked.
+  const updated = updateCustomer(account, {
+    marketingConsent,
+    consentAt: ruleContext.now,
+    consentSource: 'desk',
+  });
   return addEvent(updated, { type: marketingConsent ? 'consent_given' : 'consent_withdrawn' }, ruleContext);
 }
 

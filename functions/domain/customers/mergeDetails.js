@@ -26,7 +26,8 @@ function mergeNotes(keptNotes, removedNotes) {
 function mergeConsent(kept, removed) {
   const optedOutAt = kept.optedOutAt ?? removed.optedOutAt;
   if (optedOutAt) return { ...getConsentFields(false, {}), optedOutAt };
-  const { marketingConsent, consentAt, consentSource } = kept;
+  const hasWithdrawn = !removed.marketingConsent && removed.consentAt !== null;
+  const { marketingConsent, consentAt, consentSource } = hasWithdrawn ? removed : kept;
   return { marketingConsent, consentAt, consentSource, optedOutAt: null };
 }
 

@@ -51,6 +51,11 @@ describe('mergeDetails', () => {
     assert.deepEqual([details.marketingConsent, details.optedOutAt], [false, 5]);
   });
 
+  it("lets a withdrawal at the desk override the kept record's consent", () => {
+    const kept = buildCustomer({ marketingConsent: true, consentAt: 1 });
+    assert.equal(mergeDetails(kept, buildCustomer({ consentAt: 5 })).marketingConsent, false);
+  });
+
   it('joins tags without regard to case', () => {
     const { tags } = mergeDetails(
       buildCustomer({ tags: ['Student'] }),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { EMPTY_CUSTOMER_DETAILS } from '../../../functions/domain/customers/details.js';
 import {
   getDuplicateKeys,

@@ -1,0 +1,53 @@
+// A record's History, Visits and Details as one scrolling list, below `children`.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, PagedList, SegmentedControl } from '..';
+import { useLiveList } from '../../hooks/useLiveQuery';
+import { getCustomerEventsQuery } from '../../services/backend/customers';
+import CustomerDetails from './CustomerDetails';
+import CustomerEventRow from './CustomerEventRow';
+import NoteSheet from './NoteSheet';
+
+const NO_ROWS = { status: 'empty', data: [] };
+
+export default function CustomerSections({ customer, sections, onEdit, children }) {
+  const { t } = useTranslation();
+  const events = useLiveList(getCustomerEventsQuery(customer));
+  const [section, setSection] = useState('history');
+  const [isAddingNote, setIsAddingNote] = useState(false);
+  const options = sections.map((value) => ({ value, label: t(`customers.record.${value}`) }));
+
+  const header = (
+    <>
+      {children}
+      <SegmentedControl
+        label={t('customers.record.sections')}
+        options={options}
+        value={section}
+        onChange={setSection}
+      />
+      {section === 'history' && (
+        <Button
+          variant="grey"
+          size="small"
+          icon="add"
+          label={t('customers.note.add')}
+          onPress={() => setIsAddingNote(true)}
+        />
+      )}
+      {section === 'details' && <CustomerDetails customer={customer} onEdit={onEdit} />}
+    </>
+  );
+
+  return (
+    <>
+      <PagedList
+        isGrouped
+        query={section === 'history' ? events : NO_ROWS}
+        header={header}
+        renderItem={({ item }) => <CustomerEventRow event={item} />}
+      />
+      {isAddingNote && <NoteSheet customer={customer} onClose={() => setIsAddingNote(false)} />}
+    </>
+  );
+}
