@@ -1,7 +1,7 @@
 // The one way in which a customer, their memberships, payments, visits and history and the gym's totals change.
 // Every function here needs only `{ db, gym, now }` of the context, finishes its reads, then queues its writes:
 // a caller's own reads go before it in the transaction, and its own writes after it.
-import { createRuleContext, updateCustomer } from '../domain/memberships/account.js';
+import { createRuleContext, markModified } from '../domain/memberships/account.js';
 import { deriveAccount } from '../domain/memberships/deriveAccount.js';
 import { combineAccounts, mergeAccounts } from '../domain/memberships/merge.js';
 import { assignReceiptNumbers, needsReceiptNumber } from '../domain/memberships/records.js';
@@ -53,7 +53,7 @@ export async function commitAccount(context, transaction, before, after) {
     assertTokensUnused(context, before, after),
   ]);
   const addVisits = (account) => ({ ...account, visits: [...account.visits, ...visits] });
-  const modified = after === before ? after : updateCustomer(after, { modifiedAt: context.now });
+  const modified = after === before ? after : markModified(after, context);
   const numbered = await numberReceipts(context, transaction, addVisits(modified));
   const account = deriveAccount(numbered, getRuleContext(context));
   writeAccountDocuments(context, transaction, addVisits(before), account);

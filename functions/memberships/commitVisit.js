@@ -1,4 +1,4 @@
-import { buildAccount, updateCustomer } from '../domain/memberships/account.js';
+import { buildAccount, markModified } from '../domain/memberships/account.js';
 import { checkIn, decideAdmission, undoCheckIn } from '../domain/memberships/admission.js';
 import { deriveAfterCheckIn } from '../domain/memberships/deriveAccount.js';
 import { readDocuments, readGymDocument } from '../runtime/documents.js';
@@ -19,7 +19,7 @@ export async function commitCheckIn(context, transaction, { customerId, visitId 
   const { membershipId } = admission.term;
   const membership = await readGymDocument(context, 'memberships', membershipId, transaction);
   const before = buildAccount({ customer, memberships: [membership] });
-  const checkedIn = updateCustomer(checkIn(before, { visitId }, ruleContext), { modifiedAt: context.now });
+  const checkedIn = markModified(checkIn(before, { visitId }, ruleContext), ruleContext);
   const after = deriveAfterCheckIn(checkedIn, ruleContext);
   writeAccountDocuments(context, transaction, before, after);
   writeTotals(context, transaction, before, after);
@@ -32,7 +32,7 @@ export async function commitUndoCheckIn(context, transaction, visitId) {
   const visit = await readGymDocument(context, 'visits', visitId, transaction);
   const account = await readAccount(context, transaction, visit.customerId);
   const latestQuery = buildCustomerQuery(context, 'visits', visit.customerId).orderBy('at', 'desc').limit(2);
-  const latestVisits = await readDocuments(latestQuery, transaction);
+  const latestVisits = await readDocuments(latestQuery);
   const before = { ...account, visits: [visit, ...latestVisits.filter(({ id }) => id !== visitId)] };
   return commitAccount(
     context,

@@ -12,9 +12,11 @@ export function readCustomerDocuments(context, transaction, collectionName, cust
 /** Reads a customer of `context.gym` with all memberships and transactions, but no visits or events. */
 export async function readAccount(context, transaction, customerId) {
   const customer = await readGymDocument(context, 'customers', customerId, transaction);
+  // Every change to these documents also writes the customer, so its lock guards them. Querying inside the
+  // transaction would add range locks, on which the commits of different customers would wait.
   const [memberships, transactions] = await Promise.all([
-    readCustomerDocuments(context, transaction, 'memberships', customerId),
-    readCustomerDocuments(context, transaction, 'transactions', customerId),
+    readDocuments(buildCustomerQuery(context, 'memberships', customerId)),
+    readDocuments(buildCustomerQuery(context, 'transactions', customerId)),
   ]);
   return buildAccount({ customer, memberships, transactions });
 }

@@ -26,6 +26,7 @@ export function buildCustomer(id, details, { gym, now }) {
     importId: null,
     importDate: null,
     modifiedAt: null,
+    revision: 0,
     ...details,
   };
 }
@@ -38,6 +39,11 @@ export function createAccount({ customerId, details }, ruleContext) {
 
 export function updateCustomer(account, changes) {
   return { ...account, customer: { ...account.customer, ...changes } };
+}
+
+/** The revision makes every commit write the customer, which serializes the commits of one customer. */
+export function markModified(account, { now }) {
+  return updateCustomer(account, { modifiedAt: now, revision: account.customer.revision + 1 });
 }
 
 function getDocument(documents, id) {

@@ -50,7 +50,7 @@ export default function RefundSheet({ transaction, onClose }) {
         hint={t('memberships.refund.limit', { amount: formatExactAmount(refundableMinor) })}
         selectTextOnFocus
       />
-      {isDesk && <NoteField control={control} />}
+      <NoteField control={control} />
     </OperationSheet>
   );
 }
