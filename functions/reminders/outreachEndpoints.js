@@ -93,6 +93,7 @@ async function scheduleOutreach(context, transaction, { audience, channel, templ
   assertReason(gym.status !== 'suspended', 'outreach_suspended');
   assertSendTime(context, scheduledAt);
 
+  const plan = audience.planId && (await readGymDocument(context, 'plans', audience.planId));
   const date = getLocalDate(scheduledAt, gym.timeZone);
   const { count, isTooLarge } = await findAudience(context, audience, date);
   assertReason(!isTooLarge, 'too_many_recipients', { recipientCount: count, max: MAX_RECIPIENT_COUNT });
@@ -106,6 +107,7 @@ async function scheduleOutreach(context, transaction, { audience, channel, templ
   transaction.create(reference, {
     gymId: gym.id,
     audience,
+    planName: plan?.name ?? null,
     channel,
     template,
     scheduledAt,

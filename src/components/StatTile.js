@@ -12,9 +12,24 @@ function getValueVariant(value) {
   return length <= 9 ? 'heading' : 'label';
 }
 
-export default function StatTile({ icon, tone = 'accent', value, valueTone, label, onPress, style }) {
+export default function StatTile({
+  icon,
+  tone = 'accent',
+  value,
+  valueTone,
+  label,
+  isSelected,
+  onPress,
+  style,
+}) {
   return (
-    <Card gap={0} onPress={onPress} style={[styles.tile, style]}>
+    <Card
+      variant={isSelected ? 'selected' : 'default'}
+      gap={0}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={[styles.tile, style]}
+    >
       {icon && <Icon name={icon} size={22} tone={tone} />}
       <Text
         variant={getValueVariant(value)}

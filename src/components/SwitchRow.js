@@ -3,7 +3,18 @@ import { Platform, Switch } from 'react-native';
 import { usePalette } from '../hooks/useTheme';
 import ListRow from './ListRow';
 
-export default function SwitchRow({ label, hint, error, icon, tone, value, onChange, isDisabled, style }) {
+export default function SwitchRow({
+  label,
+  hint,
+  error,
+  icon,
+  tone,
+  value,
+  onChange,
+  onPress,
+  isDisabled,
+  style,
+}) {
   const palette = usePalette();
   const browserProps = { activeThumbColor: palette.onMedia, style: { width: 48, height: 26 } };
 
@@ -13,6 +24,7 @@ export default function SwitchRow({ label, hint, error, icon, tone, value, onCha
       hint={error || hint}
       icon={icon}
       tone={tone}
+      onPress={onPress}
       style={style}
       control={
         <Switch

@@ -43,10 +43,14 @@ export function listSuggestedRules({ durationUnit, durationCount }) {
   );
 }
 
+export function isInSendWindow(time) {
+  return time >= SEND_WINDOW.start && time < SEND_WINDOW.end;
+}
+
 /** Returns `instant` if it is within SEND_WINDOW in `timeZone`, otherwise the window's next start. */
 export function getNextSendInstant(instant, timeZone) {
   const { date, time } = getWallClock(instant, timeZone);
-  if (time >= SEND_WINDOW.start && time < SEND_WINDOW.end) return instant;
+  if (isInSendWindow(time)) return instant;
   return getInstant(time < SEND_WINDOW.start ? date : addDays(date, 1), SEND_WINDOW.start, timeZone);
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getWallClock, HOUR_MS } from '../../../functions/domain/calendar.js';
 import {
   getDueEndDates,
