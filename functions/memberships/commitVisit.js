@@ -1,6 +1,7 @@
 import { buildAccount, markModified } from '../domain/memberships/account.js';
 import { checkIn, decideAdmission, undoCheckIn } from '../domain/memberships/admission.js';
 import { deriveAfterCheckIn } from '../domain/memberships/deriveAccount.js';
+import { assertReason } from '../domain/ReasonError.js';
 import { readDocuments, readGymDocument } from '../runtime/documents.js';
 import { commitAccount, getRuleContext } from './commitCustomer.js';
 import { buildCustomerQuery, readAccount } from './readAccount.js';
@@ -13,6 +14,7 @@ import { writeAccountDocuments, writeTotals } from './writeAccount.js';
 export async function commitCheckIn(context, transaction, { customerId, visitId }) {
   const ruleContext = getRuleContext(context);
   const customer = await readGymDocument(context, 'customers', customerId, transaction);
+  assertReason(!customer.erasedAt, 'not_found');
   const admission = decideAdmission(customer, ruleContext);
   if (admission.reason) return { customer, admission, visit: null };
 

@@ -1,17 +1,15 @@
-import { useEffect } from 'react';
 import { buildAccount } from '../../functions/domain/memberships/account';
 import { getCustomerQuery } from '../services/backend/customers';
 import { getAccountDocumentsQuery } from '../services/backend/memberships';
 import { useLiveDocument, useLiveList } from './useLiveQuery';
+import { useLoadMoreWhile } from './useLoadMoreWhile';
 import { useOwnerGym } from './useOwnerGym';
 
 function useAccountDocuments(collectionName, customerId) {
   const gym = useOwnerGym();
   const list = useLiveList(customerId ? getAccountDocumentsQuery(collectionName, gym.id, customerId) : null);
-  const { data, status, hasMore, loadMore } = list;
-  useEffect(() => {
-    if (hasMore) loadMore();
-  }, [data.length, hasMore, loadMore]);
+  const { status, hasMore } = list;
+  useLoadMoreWhile(list, hasMore);
   if (hasMore) return { ...list, status: 'loading' };
   return { ...list, status: status === 'empty' ? 'ready' : status };
 }

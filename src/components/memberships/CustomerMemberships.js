@@ -7,6 +7,7 @@ import { isOpen } from '../../../functions/domain/memberships/membershipState';
 import { sortByField } from '../../../functions/domain/memberships/schedule';
 import { RADII, SPACING } from '../../constants/theme';
 import { useLiveList } from '../../hooks/useLiveQuery';
+import { useLoadMoreWhile } from '../../hooks/useLoadMoreWhile';
 import { useMembershipText } from '../../hooks/useMembershipText';
 import { getCustomerMembershipsQuery } from '../../services/backend/memberships';
 import BalanceCard from './BalanceCard';
@@ -20,6 +21,9 @@ export default function CustomerMemberships({ customer }) {
   const query = useLiveList(getCustomerMembershipsQuery(customer.gymId, customer.id));
   const [sheet, setSheet] = useState(null);
   const [isPastVisible, setIsPastVisible] = useState(false);
+  // Failed checkouts and voided sales can end later than the current terms and fill the first page.
+  const isTermMissing = ({ membershipId }) => !query.data.some(({ id }) => id === membershipId);
+  useLoadMoreWhile(query, customer.terms.some(isTermMissing));
 
   const soldMemberships = query.data.filter(({ soldAt }) => soldAt !== null);
   const hasCard = (membership) => isOpen(membership, today) || membership.id === customer.lastMembershipId;

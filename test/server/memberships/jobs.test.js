@@ -1,38 +1,16 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { EMPTY_CUSTOMER_DETAILS } from '../../../functions/domain/customers/details.js';
-import { deriveAccount } from '../../../functions/domain/memberships/deriveAccount.js';
-import { createImportedAccount } from '../../../functions/domain/memberships/importedAccount.js';
 import { CLOSURE_PAGE_SIZE, CLOSURE_RESUME_DELAY_MS } from '../../../functions/memberships/closures.js';
-import { getRuleContext } from '../../../functions/memberships/commitCustomer.js';
-import { EMPTY_ACCOUNT, writeAccountDocuments } from '../../../functions/memberships/writeAccount.js';
 import { createTestServer } from '../../support/createTestServer.js';
+import { storeImportedCustomers } from '../../support/storeImportedCustomers.js';
 import { createDeskGym } from './createDeskGym.js';
 
+const MARCH = { startDate: '2027-03-01', endDate: '2027-03-31' };
 const CLOSURE = { startDate: '2027-03-20', endDate: '2027-03-22' };
 
 const server = await createTestServer();
 
 beforeEach(() => server.clock.set('2027-03-01T18:00Z'));
-
-/** Stores `count` imported customers whose memberships run from 1 to 31 March. */
-async function importCustomers({ gymId, planId }, count) {
-  const context = server.createContext({ gym: await server.read('gyms', gymId) });
-  const ruleContext = getRuleContext(context);
-  const term = { plan: await server.read('plans', planId), startDate: '2027-03-01', endDate: '2027-03-31' };
-  const batch = server.db.batch();
-  for (let index = 0; index < count; index += 1) {
-    const details = { ...EMPTY_CUSTOMER_DETAILS, name: `Customer ${index}` };
-    const input = { importId: 'import', details, memberships: [{ ...term, qrToken: `token-${index}` }] };
-    writeAccountDocuments(
-      context,
-      batch,
-      EMPTY_ACCOUNT,
-      deriveAccount(createImportedAccount(input, ruleContext), ruleContext),
-    );
-  }
-  await batch.commit();
-}
 
 async function runMembershipJob(instant) {
   server.clock.set(instant);
@@ -71,7 +49,7 @@ test('the job catches up after missed runs', async () => {
 
 test('the job does not mark an imported customer as modified', async () => {
   const gym = await createDeskGym(server);
-  await importCustomers(gym, 1);
+  await storeImportedCustomers(server, gym, [MARCH]);
   await runMembershipJob('2027-04-02T12:00Z');
   const [{ standing, modifiedAt }] = await server.list('customers', { gymId: gym.gymId });
   assert.deepEqual({ standing, modifiedAt }, { standing: 'expired', modifiedAt: null });
@@ -94,7 +72,7 @@ test('a closure that ends before it starts is refused', async () => {
 
 test('a closure interrupted after its first page is finished by the job', async () => {
   const gym = await createDeskGym(server);
-  await importCustomers(gym, CLOSURE_PAGE_SIZE + 2);
+  await storeImportedCustomers(server, gym, Array(CLOSURE_PAGE_SIZE + 2).fill(MARCH));
   const progress = await gym.call('extendForClosure', CLOSURE);
   assert.deepEqual(progress, {
     isDone: false,
