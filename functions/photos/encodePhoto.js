@@ -6,10 +6,14 @@ import { assertReason, ReasonError } from '../domain/ReasonError.js';
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 const MAX_INPUT_PIXELS = 50_000_000;
 const THUMBHASH_EDGE = 100;
-const JPEG_QUALITIES = [80, 70, 60, 45, 30, 15];
 // A Firestore document holds 1 MiB.
-const FULL_SIZE = { maxEdge: MAX_PHOTO_EDGE, maxBytes: 700_000, qualities: JPEG_QUALITIES };
-const CARD_SIZE = { maxEdge: 640, maxBytes: 100_000, qualities: JPEG_QUALITIES.slice(1) };
+const MAX_FILE_BYTES = 700_000;
+
+// `qualities` are tried in order until the file fits.
+export const PHOTO_SIZES = {
+  full: { format: 'jpeg', maxEdge: MAX_PHOTO_EDGE, qualities: [82, 70, 60, 45, 30, 15] },
+  card: { format: 'webp', maxEdge: 640, qualities: [65] },
+};
 
 function rejectAsNonImage() {
   throw new ReasonError('not_an_image');
@@ -37,10 +41,12 @@ async function decodeImage(bytes) {
   return { image: sharp(data, { raw: { width, height, channels } }), width, height };
 }
 
-async function encodeJpeg(image, { maxEdge, maxBytes, qualities }) {
+async function encodeFile(image, { format, maxEdge, qualities }) {
   for (const quality of qualities) {
-    const bytes = await resizeToFit(image, maxEdge).jpeg({ quality, progressive: true }).toBuffer();
-    if (bytes.length < maxBytes) return bytes;
+    const bytes = await resizeToFit(image, maxEdge)
+      .toFormat(format, { quality, progressive: true })
+      .toBuffer();
+    if (bytes.length < MAX_FILE_BYTES) return bytes;
   }
   throw new ReasonError('photo_too_large');
 }
@@ -51,12 +57,12 @@ async function encodeThumbhash(image) {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-/** Returns `{ width, height, thumbhash, files: { full, card } }`, where each file is a JPEG buffer. */
+/** Returns `{ width, height, thumbhash, files: { full, card } }`, where each file is a buffer. */
 export async function encodePhoto(bytes) {
   const { image, width, height } = await decodeImage(bytes);
   const [full, card, thumbhash] = await Promise.all([
-    encodeJpeg(image, FULL_SIZE),
-    encodeJpeg(image, CARD_SIZE),
+    encodeFile(image, PHOTO_SIZES.full),
+    encodeFile(image, PHOTO_SIZES.card),
     encodeThumbhash(image),
   ]);
   return { width, height, thumbhash, files: { full, card } };

@@ -4,7 +4,7 @@ import { assertReason } from '../domain/ReasonError.js';
 import { idSchema } from '../domain/schemas.js';
 import { canManageGym } from '../runtime/canManageGym.js';
 import { readDocument } from '../runtime/documents.js';
-import { readAttachedPhoto, readPhotoBytes } from './photoStore.js';
+import { readAttachedPhoto, readPhotoFile } from './photoStore.js';
 
 async function canReadPhoto({ db, caller }, { readerIds, gymId }) {
   if (readerIds.includes(caller.uid)) return true;
@@ -17,8 +17,8 @@ export const getPrivatePhoto = {
   async handle(context, { photoId, size }) {
     const photo = await readAttachedPhoto(context, photoId);
     assertReason(photo && (await canReadPhoto(context, photo)), 'not_found');
-    const bytes = await readPhotoBytes(context, photoId, size);
-    assertReason(bytes, 'not_found');
-    return { imageBase64: bytes.toString('base64') };
+    const file = await readPhotoFile(context, photoId, size);
+    assertReason(file, 'not_found');
+    return { imageBase64: file.bytes.toString('base64'), contentType: file.contentType };
   },
 };

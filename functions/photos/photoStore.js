@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { HOUR_MS } from '../domain/calendar.js';
 import { photoSizeSchema } from '../domain/photos/photoLimits.js';
 import { forEachPage, readDocument } from '../runtime/documents.js';
-import { encodePhoto } from './encodePhoto.js';
+import { encodePhoto, PHOTO_SIZES } from './encodePhoto.js';
 
 const UNATTACHED_RETENTION_MS = HOUR_MS;
 
@@ -73,8 +73,8 @@ export async function readAttachedPhoto({ db }, photoId) {
   return photo?.sweepAt === null ? photo : null;
 }
 
-/** Returns the JPEG buffer of one size, or null. */
-export async function readPhotoBytes({ db }, photoId, size) {
+/** Returns `{ bytes, contentType }` of one size, or null. */
+export async function readPhotoFile({ db }, photoId, size) {
   const file = await readDocument(getFileReference(db, photoId, size));
-  return file?.bytes ?? null;
+  return file && { bytes: file.bytes, contentType: `image/${PHOTO_SIZES[size].format}` };
 }

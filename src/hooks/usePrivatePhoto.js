@@ -6,8 +6,8 @@ function getPrivatePhotoQuery(photoId, size) {
     // The bytes behind an id never change.
     staleTime: Infinity,
     async fetch(backend) {
-      const { imageBase64 } = await backend.callEndpoint('getPrivatePhoto', { photoId, size });
-      return `data:image/jpeg;base64,${imageBase64}`;
+      const { imageBase64, contentType } = await backend.callEndpoint('getPrivatePhoto', { photoId, size });
+      return `data:${contentType};base64,${imageBase64}`;
     },
   };
 }

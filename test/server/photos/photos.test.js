@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import sharp from 'sharp';
 import { HOUR_MS } from '../../../functions/domain/calendar.js';
 import { MAX_GYM_PHOTOS, MAX_UPLOAD_MEGABYTES } from '../../../functions/domain/photos/photoLimits.js';
 import { refreshPhotoUrls } from '../../../functions/listings/photoFields.js';
@@ -16,9 +17,17 @@ const uploadPhoto = (gym, input) => gym.call('uploadGymPhoto', { imageBase64, ..
 describe('listing photos', () => {
   test('are served as JPEG, cacheable for a week', async () => {
     const [photo] = await readPhotos(await server.createGym());
-    const { headers } = await fetch(photo.cardUrl);
+    const { headers } = await fetch(photo.url);
     assert.equal(headers.get('content-type'), 'image/jpeg');
     assert.match(headers.get('cache-control'), /public, max-age=604800/);
+  });
+
+  test('have a card-sized copy', async () => {
+    const gym = await server.createGym();
+    await uploadPhoto(gym, { imageBase64: await createImageBase64({ width: 1600, height: 1200 }) });
+    const response = await fetch((await readPhotos(gym)).at(-1).cardUrl);
+    const { format, width } = await sharp(await response.arrayBuffer()).metadata();
+    assert.deepEqual([response.headers.get('content-type'), format, width], ['image/webp', 'webp', 640]);
   });
 
   test('are not served while the gym is suspended', async () => {
@@ -85,14 +94,14 @@ describe('listing photos', () => {
     const gym = await server.createGym();
     await refreshPhotoUrls(server.createContext({ settings: { photoUrl: 'https://cache.example' } }));
     const [photo] = await readPhotos(gym);
-    assert.equal(photo.cardUrl, `https://cache.example/${photo.id}/card.jpg`);
+    assert.equal(photo.cardUrl, `https://cache.example/${photo.id}/card.webp`);
   });
 });
 
 describe('private photos', async () => {
   const gym = await server.createGym();
   const member = await server.createUser();
-  const getPhoto = (photoId, { uid }) => server.call('getPrivatePhoto', { photoId }, uid);
+  const getPhoto = (photoId, { uid }) => server.call('getPrivatePhoto', { photoId, size: 'full' }, uid);
 
   async function storeChatPhoto({ isAttached }) {
     const context = server.createContext({ caller: member });
