@@ -14,9 +14,16 @@ const planPriceSchema = z.object({
   joiningFeeMinor: amountMinorSchema.default(0),
 });
 
+// An import can record balances without a membership, and those can then be paid.
 async function isCurrencyLocked({ db, gym }, transaction) {
-  const query = db.collection('memberships').where('gymId', '==', gym.id).limit(1);
-  return (await readDocuments(query, transaction)).length > 0;
+  const queryFirst = (collectionName) => db.collection(collectionName).where('gymId', '==', gym.id).limit(1);
+  const queries = [
+    queryFirst('memberships'),
+    queryFirst('transactions'),
+    queryFirst('imports').where('status', 'in', ['running', 'completed', 'undoing']),
+  ];
+  const results = await Promise.all(queries.map((query) => readDocuments(query, transaction)));
+  return results.flat().length > 0;
 }
 
 // Archived plans are repriced too, so that restoring one never brings back another currency.

@@ -1,6 +1,8 @@
 // Reads and writes of the gym document that the listing endpoints share.
+import { isDeepStrictEqual } from 'node:util';
 import { summarizePrices } from '../domain/listings/plans.js';
 import { assertReason } from '../domain/ReasonError.js';
+import { getThreadGymFields, renameGymInThreads } from '../messaging/threadCopies.js';
 import { canManageGym } from '../runtime/canManageGym.js';
 import { readDocument, readDocuments } from '../runtime/documents.js';
 
@@ -11,11 +13,20 @@ export async function lockGym({ db, gym, caller }, transaction) {
   return currentGym;
 }
 
+/** Copies the gym's name and cover to its message threads if either differs from `previousGym`. */
+export async function syncThreadCopies(context, previousGym) {
+  const gym = await readDocument(context.db.collection('gyms').doc(previousGym.id));
+  if (!gym || isDeepStrictEqual(getThreadGymFields(gym), getThreadGymFields(previousGym))) return;
+  await renameGymInThreads(context, gym);
+}
+
 /** Runs `applyChanges(transaction, gym)` with the current state of `context.gym`. */
-export function runGymTransaction(context, applyChanges) {
-  return context.db.runTransaction(async (transaction) =>
+export async function runGymTransaction(context, applyChanges) {
+  const result = await context.db.runTransaction(async (transaction) =>
     applyChanges(transaction, await lockGym(context, transaction)),
   );
+  await syncThreadCopies(context, context.gym);
+  return result;
 }
 
 export function updateGym({ db, now }, gymId, changes, transaction) {

@@ -6,7 +6,7 @@ import { assertReason } from '../domain/ReasonError.js';
 import { gymInputSchema, gymRequestSchema, idSchema } from '../domain/schemas.js';
 import { attachPhoto, deletePhoto, PHOTO_UPLOAD_OPTIONS, storePhoto } from '../photos/photoStore.js';
 import { runOnce } from '../runtime/runOnce.js';
-import { lockGym, runGymTransaction, updateGym } from './gymDocuments.js';
+import { lockGym, runGymTransaction, syncThreadCopies, updateGym } from './gymDocuments.js';
 import { buildPhotoFields } from './photoFields.js';
 
 const captionSchema = createOptionalTextSchema(MAX_CAPTION_LENGTH);
@@ -23,13 +23,15 @@ export const uploadGymPhoto = {
   async handle(context, { gymId, requestId, imageBase64, caption }) {
     // A refused or repeated request leaves this copy unattached, and the sweep deletes it.
     const photo = await storePhoto(context, imageBase64, { gymId, isPublic: true });
-    return runOnce(context, requestId, async (transaction) => {
+    const result = await runOnce(context, requestId, async (transaction) => {
       const { photos } = await lockGym(context, transaction);
       assertReason(photos.length < MAX_GYM_PHOTOS, 'too_many_photos', { max: MAX_GYM_PHOTOS });
       attachPhoto(context, photo.id, transaction);
       savePhotos(context, [...photos, { ...photo, caption }], transaction);
       return { photoId: photo.id };
     });
+    await syncThreadCopies(context, context.gym);
+    return result;
   },
 };
 

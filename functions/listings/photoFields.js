@@ -1,5 +1,6 @@
 import { buildPhotoUrls } from '../photos/publicPhotos.js';
 import { forEachPage, readDocument } from '../runtime/documents.js';
+import { syncThreadCopies } from './gymDocuments.js';
 
 /** Returns the gym document's fields for `photos`, the first of which is the cover. */
 export function buildPhotoFields(context, photos) {
@@ -11,15 +12,17 @@ export function buildPhotoFields(context, photos) {
   };
 }
 
+async function refreshGymPhotoUrls(context, outdatedGym) {
+  const reference = context.db.collection('gyms').doc(outdatedGym.id);
+  await context.db.runTransaction(async (transaction) => {
+    const gym = await readDocument(reference, transaction);
+    if (gym) transaction.update(reference, buildPhotoFields(context, gym.photos));
+  });
+  await syncThreadCopies(context, outdatedGym);
+}
+
 /** Rewrites the stored photo URLs of every gym after the PHOTO_URL setting has changed. */
 export function refreshPhotoUrls(context) {
-  const { db, settings } = context;
-  const refreshGym = ({ id }) =>
-    db.runTransaction(async (transaction) => {
-      const reference = db.collection('gyms').doc(id);
-      const gym = await readDocument(reference, transaction);
-      if (gym) transaction.update(reference, buildPhotoFields(context, gym.photos));
-    });
-  const outdatedGyms = db.collection('gyms').where('photoBaseUrl', '!=', settings.photoUrl);
-  return forEachPage(outdatedGyms, (gyms) => Promise.all(gyms.map(refreshGym)));
+  const query = context.db.collection('gyms').where('photoBaseUrl', '!=', context.settings.photoUrl);
+  return forEachPage(query, (gyms) => Promise.all(gyms.map((gym) => refreshGymPhotoUrls(context, gym))));
 }

@@ -1,6 +1,7 @@
 // What gyms/{gymId} shows of a listing, and what it needs before it can be published.
 import { geohashForLocation } from 'geofire-common';
 import { listPrefixes, normalizeSearchText } from '../searchText.js';
+import { listingSchema } from './listingSchema.js';
 import { isPublicPlan } from './plans.js';
 
 const MAX_NAME_KEY_LENGTH = 20;
@@ -30,6 +31,17 @@ export function buildPublicListing(listing) {
     geohash: hasPin(listing) ? geohashForLocation([listing.lat, listing.lng]) : null,
     nameKeys: listNameKeys(listing.name),
   };
+}
+
+// Parsing also puts the keys in one order, which Firestore does not preserve.
+function serializeListing(document) {
+  const result = listingSchema.safeParse(document);
+  return result.success ? JSON.stringify(buildPublicListing(result.data)) : null;
+}
+
+/** Returns whether the working copy `draft` holds an edit that `gym` does not show. */
+export function hasUnappliedChanges(gym, draft) {
+  return serializeListing(gym) !== serializeListing(draft);
 }
 
 /** Returns the reason code of every publishing requirement that `gym` and its `plans` do not meet. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, getInstant, HOUR_MS } from '../../../functions/domain/calendar.js';
 import { formatMinutes, getOpenStatus, isOpenAt } from '../../../functions/domain/hours.js';
 

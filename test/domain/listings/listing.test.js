@@ -1,7 +1,42 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { createContactSchema } from '../../../functions/domain/listings/listingSchema.js';
-import { getNameKey, listNameKeys } from '../../../functions/domain/listings/publicListing.js';
+import { createContactSchema, listingSchema } from '../../../functions/domain/listings/listingSchema.js';
+import { listStrengthChecks } from '../../../functions/domain/listings/listingStrength.js';
+import {
+  buildPublicListing,
+  getNameKey,
+  hasUnappliedChanges,
+  listNameKeys,
+} from '../../../functions/domain/listings/publicListing.js';
+
+const DRAFT = listingSchema.parse({
+  name: 'Foundry',
+  countryCode: 'US',
+  timeZone: 'America/Chicago',
+  phone: '+15125550143',
+});
+const GYM = { ...buildPublicListing(DRAFT), photos: [] };
+
+describe('hasUnappliedChanges', () => {
+  test('does not count a hidden phone as a difference', () => {
+    assert.equal(hasUnappliedChanges(GYM, DRAFT), false);
+  });
+
+  test('detects an edit of the working copy', () => {
+    assert.equal(hasUnappliedChanges(GYM, { ...DRAFT, showPhone: true }), true);
+  });
+});
+
+describe('listStrengthChecks', () => {
+  test('meets only the checks that the listing has content for', () => {
+    const gym = { ...GYM, hoursNote: 'By appointment', amenities: ['sauna', 'pool', 'wifi'] };
+    const metChecks = listStrengthChecks(gym, []).filter((check) => check.isMet);
+    assert.deepEqual(
+      metChecks.map((check) => check.id),
+      ['hours', 'amenities'],
+    );
+  });
+});
 
 describe('contact details', () => {
   const schema = createContactSchema('US');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { createPlanFormSchema, getPlanFormValues } from '../../../functions/domain/listings/planForm.js';
 import {
   canBuyOnline,
   findBestValuePlan,
@@ -69,4 +70,30 @@ describe('summarizePrices', () => {
     const expected = { lowest: null, monthlyMinor: null, hasFreeTrial: false, hasOnlinePurchase: false };
     assert.deepEqual(summarizePrices(GYM, [{ ...MONTHLY, listed: false }]), expected);
   });
+});
+
+describe('the plan form', () => {
+  const schema = createPlanFormSchema('KWD', 'de');
+  const plan = planSchema.parse({ ...MONTHLY, joiningFeeMinor: 12_500, visitLimit: 10 });
+  const values = getPlanFormValues(plan, 'KWD', 'de');
+
+  test('saving without edits changes nothing', () => {
+    assert.deepEqual(schema.parse(values), plan);
+  });
+
+  test('an unreadable visit limit is refused instead of meaning unlimited', () => {
+    assert.equal(
+      schema.safeParse({ ...values, visitLimit: 'ten' }).error.issues[0].message,
+      'invalid_visit_limit',
+    );
+  });
+
+  for (const durationCount of ['', '0', '1.5', '37']) {
+    test(`a length of "${durationCount}" is refused`, () => {
+      assert.equal(
+        schema.safeParse({ ...values, durationCount }).error.issues[0].message,
+        'invalid_duration',
+      );
+    });
+  }
 });

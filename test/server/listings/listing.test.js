@@ -73,6 +73,14 @@ describe('applyListing', () => {
     assert.equal((await readAsGuest(gym)).name, 'Ironworks');
   });
 
+  test("a new name reaches the gym's message threads", async () => {
+    const gym = await server.createGym();
+    const thread = await server.db.collection('threads').add({ gymId: gym.gymId, gymName: DEFAULT_GYM.name });
+    await editDraft(gym, { name: 'Ironworks' });
+    await gym.call('applyListing');
+    assert.equal((await server.read('threads', thread.id)).gymName, 'Ironworks');
+  });
+
   test('hiding the phone removes it from the public document', async () => {
     const gym = await server.createGym({ gym: { phone: PHONE, showPhone: true } });
     assert.equal((await readAsGuest(gym)).phone, PHONE);

@@ -123,10 +123,12 @@ describe('changeCurrency', () => {
     await assert.rejects(gym.createPlan({ currency: 'USD' }), { reason: 'currency_changed' });
   });
 
-  test('is locked from the first membership', async () => {
-    const gym = await createDraftGym();
-    await server.db.collection('memberships').add({ gymId: gym.gymId });
-    assert.equal((await gym.call('previewCurrencyChange')).isLocked, true);
-    await assert.rejects(changeToYen(gym), { reason: 'currency_locked' });
-  });
+  for (const collectionName of ['memberships', 'transactions', 'imports']) {
+    test(`is locked from the first of the gym's ${collectionName}`, async () => {
+      const gym = await createDraftGym();
+      await server.db.collection(collectionName).add({ gymId: gym.gymId, status: 'completed' });
+      assert.equal((await gym.call('previewCurrencyChange')).isLocked, true);
+      await assert.rejects(changeToYen(gym), { reason: 'currency_locked' });
+    });
+  }
 });
