@@ -9,6 +9,7 @@ import { listModules } from './files.js';
 
 const DEV_ENVIRONMENT = {
   HASH_SECRET: 'a-public-secret-for-the-emulators-only',
+  APP_SCHEMES: 'gymnook-dev,exp',
   SMS_COUNTRIES: 'US,CA,MX,GB,DE,ES,IN,AE,AU',
 };
 

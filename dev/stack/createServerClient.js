@@ -38,10 +38,12 @@ export function createServerClient(services) {
   }
 
   /** Reads the documents of `collectionName` whose fields equal those of `filter`. */
-  function list(collectionName, filter = {}) {
-    let query = db.collection(collectionName);
-    for (const [field, value] of Object.entries(filter)) query = query.where(field, '==', value);
-    return readDocuments(query);
+  async function list(collectionName, filter = {}) {
+    // Filtering in memory keeps a test's own look-ups out of the recorded index usage.
+    const documents = await readDocuments(db.collection(collectionName));
+    return documents.filter((document) =>
+      Object.entries(filter).every(([field, value]) => document[field] === value),
+    );
   }
 
   return {

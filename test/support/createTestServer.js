@@ -14,8 +14,7 @@ import { ROUTES } from '../../functions/createServer.js';
 import { createClientDb } from './createClientDb.js';
 import { createFixtures } from './createFixtures.js';
 import { recordIndexUsage } from './indexUsage.js';
-
-export const DEFAULT_TEST_INSTANT = '2027-03-01T18:00:00Z';
+import { DEFAULT_TEST_INSTANT } from './testInstant.js';
 
 /** Serves each HTTP route at /<name>, with the body parsing and `rawBody` that Cloud Functions provide. */
 function mountFunctionRoutes(app, server) {

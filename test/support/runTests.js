@@ -1,8 +1,10 @@
 // `npm test` and `npm run test:<layer>`: starts what the layers need, then runs them in order.
 import { existsSync, rmSync } from 'node:fs';
 import { acquireStack } from '../../dev/stack/acquireStack.js';
+import { buildWebApp } from '../../dev/stack/expo.js';
 import { listFiles } from '../../dev/stack/files.js';
-import { runCommand, runProcess, SetupError } from '../../dev/stack/processes.js';
+import { runCommand, runPackageScript, runProcess, SetupError } from '../../dev/stack/processes.js';
+import { findChromium } from './browser/chromium.js';
 import { INDEX_USAGE_DIRECTORY } from './indexUsage.js';
 
 /** `runnerArguments` are files or directories to run instead of `defaultDirectory`, and node:test flags. */
@@ -19,10 +21,20 @@ function runNodeTests(defaultDirectory, runnerArguments) {
   return runProcess(process.execPath, [...defaultFlags, ...flags, ...files]);
 }
 
+async function runPlaywright(runnerArguments) {
+  findChromium();
+  await buildWebApp();
+  return runPackageScript('@playwright/test/cli', ['test', ...runnerArguments]);
+}
+
 const LAYERS = {
   domain: { run: (runnerArguments) => runNodeTests('test/domain', runnerArguments) },
   rules: { needsEmulators: true, run: (runnerArguments) => runNodeTests('test/rules', runnerArguments) },
   server: { needsEmulators: true, run: (runnerArguments) => runNodeTests('test/server', runnerArguments) },
+  screens: { run: (runnerArguments) => runPackageScript('jest/bin/jest', runnerArguments) },
+  e2e: { needsEmulators: true, needsFunctions: true, run: runPlaywright },
+  // Last, because it checks the queries that the other layers recorded.
+  indexes: { run: (runnerArguments) => runNodeTests('test/indexes', runnerArguments) },
 };
 
 runCommand(async () => {

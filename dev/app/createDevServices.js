@@ -1,0 +1,46 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { createBackend } from '../../src/services/backend/createBackend';
+import { createFirebase } from '../../src/services/backend/createFirebase';
+import deviceLocation from '../../src/services/device/location';
+import { usePreferences } from '../../src/stores/preferences';
+import austinLocation from '../standIns/austinLocation';
+import { createLocalPush } from '../standIns/createLocalPush';
+import DrawnMapView from '../standIns/DrawnMapView';
+import { createDevClock } from './createDevClock';
+
+// `npm run dev` sets the variable. The web export is served by the dev server itself, on any port.
+const devServerUrl = process.env.EXPO_PUBLIC_DEV_SERVER_URL ?? globalThis.location.origin;
+
+function connectBackend({ projectId, host, ports }) {
+  const firebase = createFirebase({ projectId, apiKey: 'emulator' });
+  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.db, host, ports.firestore);
+  connectFunctionsEmulator(firebase.functions, host, ports.functions);
+  return createBackend(firebase);
+}
+
+export async function createDevServices() {
+  const config = await (await fetch(`${devServerUrl}/dev/config`)).json();
+  const backend = connectBackend(config);
+  const clock = createDevClock(devServerUrl, config.clockOffsetMs);
+
+  // Defined by test/support/browser/openApp.js, which drives the app through it.
+  const automation = globalThis.gymnookAutomation;
+  if (automation) Object.assign(automation, { clock, preferences: usePreferences });
+  if (automation?.credentials) await backend.auth.signInWithPassword(automation.credentials);
+
+  return {
+    backend,
+    clock,
+    location: automation?.usesDeviceLocation ? deviceLocation : austinLocation,
+    MapView: DrawnMapView,
+    push: createLocalPush({ devServerUrl }),
+    settings: {
+      appUrl: config.appUrl,
+      privacyUrl: 'https://gymnook.example/privacy',
+      supportUrl: 'https://gymnook.example/support',
+    },
+  };
+}
