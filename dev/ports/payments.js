@@ -1,0 +1,5 @@
+import { createFakeProvider } from '../payments/createFakeProvider.js';
+
+export default function createFakePayments(dependencies) {
+  return createFakeProvider(dependencies).port;
+}

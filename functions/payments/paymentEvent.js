@@ -1,0 +1,49 @@
+// The provider's webhook. Events come late, twice and out of order, so every handler is idempotent.
+import { DAY_MS } from '../domain/calendar.js';
+import { paymentEventSchema } from '../ports/payments.js';
+import { readDocument } from '../runtime/documents.js';
+import { hashWithSecret } from '../runtime/hashWithSecret.js';
+import { applyPaymentSuccess } from './applyPaymentSuccess.js';
+import { failPayment } from './closeCheckout.js';
+import { getOnlinePaymentReference } from './commitPayment.js';
+import { applyPayoutUpdate } from './payouts.js';
+import { finishRefund } from './providerRefunds.js';
+
+const EVENT_RETENTION_MS = 400 * DAY_MS;
+
+async function applyCheckoutEvent(context, event) {
+  const payment = await readDocument(getOnlinePaymentReference(context, event.reference));
+  if (!payment) context.logger.error(`No checkout matches the event with reference=${event.reference}`);
+  else if (event.type === 'payment_succeeded') await applyPaymentSuccess(context, payment, event);
+  else await failPayment(context, payment, 'declined');
+}
+
+const EVENT_HANDLERS = {
+  payment_succeeded: applyCheckoutEvent,
+  payment_failed: applyCheckoutEvent,
+  refund_succeeded: (context, { reference }) => finishRefund(context, { reference, status: 'succeeded' }),
+  refund_failed: (context, { reference }) => finishRefund(context, { reference, status: 'failed' }),
+  payout_updated: applyPayoutUpdate,
+};
+
+async function applyEvent(context, event) {
+  const { db, now } = context;
+  const reference = db
+    .collection('paymentEvents')
+    .doc(hashWithSecret(context, 'paymentEvent', event.eventId));
+  if (event.type === 'ignored' || (await readDocument(reference))) return;
+  await EVENT_HANDLERS[event.type](context, event);
+  await reference.set({ ...event, receivedAt: now, deleteAfter: new Date(now + EVENT_RETENTION_MS) });
+}
+
+/** Any error becomes status 500, after which the provider sends the event again. */
+export const paymentEvent = {
+  async handle(context, { method, rawBody, headers }, response) {
+    if (!context.ports.payments) return response.sendStatus(404);
+    if (method !== 'POST') return response.sendStatus(405);
+    const event = rawBody && (await context.ports.payments.paymentEvent({ rawBody, headers }));
+    if (!event) return response.sendStatus(400);
+    await applyEvent(context, paymentEventSchema.parse(event));
+    return response.sendStatus(200);
+  },
+};
