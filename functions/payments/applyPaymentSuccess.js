@@ -5,7 +5,7 @@ import { findPaymentRefusal } from '../domain/payments/findPaymentRefusal.js';
 import { readDocument } from '../runtime/documents.js';
 import { hashWithSecret } from '../runtime/hashWithSecret.js';
 import { isDeletedUser } from '../runtime/isDeletedUser.js';
-import { commitPayment, createGymContext } from './commitPayment.js';
+import { commitPayment, createGymContext, getOnlinePaymentReference } from './commitPayment.js';
 import { sendSaleNotices } from './notices.js';
 import { getRefundReference, queueRefund, submitRefund } from './providerRefunds.js';
 
@@ -40,6 +40,7 @@ export async function applyPaymentSuccess(eventContext, onlinePayment, { payment
     const updatedPayment = await commitPayment(context, transaction, transactionId, (account, ruleContext) =>
       applyCharge(account, charge, ruleContext),
     );
+    transaction.update(getOnlinePaymentReference(context, transactionId), { expiresAt: null });
     if (isPaidBy(updatedPayment, paymentId)) return updatedPayment;
     const request = { gymId, transactionId, paymentId, payoutAccountId, amountMinor, currency };
     queueRefund(context, transaction, { ...request, id: refundId, isAutomatic: true });

@@ -7,12 +7,14 @@ import { createId } from '../services/device/createId';
 import { useServices } from '../services/ServicesContext';
 import { useConnection } from '../stores/connection';
 
+const UNKNOWN_OUTCOME_REASONS = ['offline', 'unexpected', 'rate_limited'];
+
 /**
  * A change that needs the server. `action` is an endpoint's name or `(backend, input) => Promise`.
  * `run(input)` never rejects: it resolves to `{ ok: true, data }` or `{ ok: false, error }`.
  *
  * `requestId` and each name in `generatedIds` are added to the input as random ids. They stay the same while
- * the same input has not succeeded, so a double tap or a retry after a timeout has one effect.
+ * the same input has no known outcome, so a double tap or a retry after a timeout has one effect.
  */
 export function useAction(action, { generatedIds = [] } = {}) {
   const { t } = useTranslation();
@@ -42,6 +44,7 @@ export function useAction(action, { generatedIds = [] } = {}) {
       return { ok: true, data };
     } catch (failure) {
       const error = convertError(failure);
+      if (!UNKNOWN_OUTCOME_REASONS.includes(error.reason)) pendingRequestRef.current = null;
       setState({ isBusy: false, error });
       return { ok: false, error };
     }

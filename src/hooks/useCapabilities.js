@@ -12,5 +12,6 @@ const CAPABILITIES_QUERY = {
 
 /** Returns which ports the server has. A feature whose port is missing is not offered. */
 export function useCapabilities() {
-  return useFetch(CAPABILITIES_QUERY).data ?? NO_CAPABILITIES;
+  const { data } = useFetch(CAPABILITIES_QUERY);
+  return { ...NO_CAPABILITIES, ...data, isKnown: data !== null };
 }

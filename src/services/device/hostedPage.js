@@ -1,0 +1,10 @@
+// A payment provider's page in the system's browser sheet, so card details never enter the app.
+import { parse } from 'expo-linking';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+/** Resolves to the `outcome` parameter of the link that ended the page, or 'closed' if it was dismissed. */
+export async function openHostedPage(url, returnUrl) {
+  // An ephemeral session spares iOS users a prompt about signing in.
+  const result = await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
+  return result.type === 'success' ? parse(result.url).queryParams.outcome : 'closed';
+}

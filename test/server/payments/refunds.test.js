@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS, MINUTE_MS } from '../../../functions/domain/calendar.js';
+import { createPaymentFixtures, LATE_CARD, UNREFUNDABLE_CARD } from '../../support/createPaymentFixtures.js';
+import { createTestServer } from '../../support/createTestServer.js';
+
+const server = await createTestServer();
+const { provider, createOnlineGym, buyPlan, readStatuses, listRefundedAmounts } =
+  createPaymentFixtures(server);
+const gym = await createOnlineGym({ priceMinor: 5000 });
+
+function requestRefund({ transactionId }, amountMinor, fields) {
+  return gym.call('refund', { transactionId, amountMinor, ...fields });
+}
+
+async function deliverRefundEvent({ transactionId }, type) {
+  const [{ reference }] = await server.list('providerRefunds', { transactionId });
+  await provider.deliverEvent({ eventId: `${reference}-${type}`, type, reference });
+}
+
+test('a partial refund only updates refundedMinor', async () => {
+  const checkout = await buyPlan(gym);
+  await requestRefund(checkout, 2000);
+  assert.equal((await server.read('transactions', checkout.transactionId)).refundedMinor, 2000);
+  assert.deepEqual(await readStatuses(checkout), { transaction: 'succeeded', membership: 'active' });
+});
+
+test('refunds that add up to the payment refund the membership', async () => {
+  const checkout = await buyPlan(gym);
+  await requestRefund(checkout, 2000);
+  await requestRefund(checkout, 3000);
+  assert.deepEqual(await readStatuses(checkout), { transaction: 'refunded', membership: 'refunded' });
+});
+
+test('two simultaneous refunds never exceed the payment', async () => {
+  const checkout = await buyPlan(gym);
+  const results = await Promise.allSettled([requestRefund(checkout, 3000), requestRefund(checkout, 3000)]);
+  assert.deepEqual(
+    results.flatMap(({ reason }) => reason?.reason ?? []),
+    ['refund_exceeds_limit'],
+  );
+  assert.deepEqual(await listRefundedAmounts(checkout), [3000]);
+});
+
+test('a refund sent twice is paid once', async () => {
+  const checkout = await buyPlan(gym);
+  await requestRefund(checkout, 2000, { requestId: 'repeated' });
+  await requestRefund(checkout, 2000, { requestId: 'repeated' });
+  assert.deepEqual(await listRefundedAmounts(checkout), [2000]);
+});
+
+for (const wasReceived of [true, false]) {
+  test(`a refund that times out ${wasReceived ? 'after' : 'before'} reaching the provider is reconciled and paid once`, async (t) => {
+    const checkout = await buyPlan(gym);
+    const timeout = t.mock.method(server.ports.payments, 'refund', async (request) => {
+      if (wasReceived) await provider.port.refund(request);
+      throw new Error('ETIMEDOUT');
+    });
+    assert.deepEqual(await requestRefund(checkout, 5000), { status: 'pending' });
+    timeout.mock.restore();
+    server.clock.advance(15 * MINUTE_MS);
+    await server.runJob('reconcileRefunds');
+    assert.equal((await readStatuses(checkout)).transaction, 'refunded');
+    assert.deepEqual(await listRefundedAmounts(checkout), [5000]);
+  });
+}
+
+test('a pending refund counts against the refundable amount', async () => {
+  const checkout = await buyPlan(gym, { card: LATE_CARD });
+  await requestRefund(checkout, 4000);
+  await assert.rejects(requestRefund(checkout, 2000), { reason: 'refund_exceeds_limit' });
+});
+
+test("the provider's event settles a pending refund", async () => {
+  const checkout = await buyPlan(gym, { card: LATE_CARD });
+  await requestRefund(checkout, 5000);
+  await deliverRefundEvent(checkout, 'refund_succeeded');
+  assert.equal((await readStatuses(checkout)).transaction, 'refunded');
+});
+
+test('a pending refund that fails makes its amount refundable again', async () => {
+  const checkout = await buyPlan(gym, { card: LATE_CARD });
+  await requestRefund(checkout, 5000);
+  await deliverRefundEvent(checkout, 'refund_failed');
+  assert.equal((await server.read('transactions', checkout.transactionId)).refundLimitMinor, 5000);
+});
+
+test('a refund that the provider refuses is an error and leaves the membership', async () => {
+  const checkout = await buyPlan(gym, { card: UNREFUNDABLE_CARD });
+  await assert.rejects(requestRefund(checkout, 5000), { reason: 'refund_failed' });
+  assert.equal((await readStatuses(checkout)).membership, 'active');
+});
+
+test('refunds are allowed through day 180', async () => {
+  const checkout = await buyPlan(gym);
+  server.clock.advance(180 * DAY_MS);
+  assert.deepEqual(await requestRefund(checkout, 1000), { status: 'succeeded' });
+  server.clock.advance(DAY_MS);
+  await assert.rejects(requestRefund(checkout, 1000), { reason: 'refund_window_passed' });
+});
