@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
-import { getTransactionQuery } from '../services/backend/memberships';
+import { getReceiptQuery } from '../services/backend/memberships';
 import { getPendingPaymentsQuery } from '../services/backend/payments';
 import { openHostedPage } from '../services/device/hostedPage';
 import { useSession } from '../stores/session';
@@ -13,7 +13,7 @@ import { useLiveDocument, useLiveList } from './useLiveQuery';
 export function useCheckoutPayment({ gymId, planId, transactionId, outcome }, onPurchased) {
   const navigation = useNavigation();
   const userId = useSession((state) => state.userId);
-  const payment = useLiveDocument(transactionId ? getTransactionQuery(transactionId) : null);
+  const payment = useLiveDocument(transactionId ? getReceiptQuery(transactionId) : null);
   const pendingPayments = useLiveList(getPendingPaymentsQuery(userId, gymId));
   const create = useAction('createCheckout', { generatedIds: ['qrToken'] });
   const resume = useAction('resumeCheckout');

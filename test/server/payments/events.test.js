@@ -56,6 +56,27 @@ test('20 simultaneous copies of a success count once', async () => {
   assert.equal(await readNetMinor(ownGym), 4900);
 });
 
+test('two simultaneous events about one payment count once', async () => {
+  const ownGym = await createOnlineGym();
+  const event = await submitCard(await startCheckout(ownGym));
+  await Promise.all([
+    provider.deliverEvent(event),
+    provider.deliverEvent({ ...event, eventId: 'concurrent' }),
+  ]);
+  assert.equal(await readNetMinor(ownGym), 4900);
+});
+
+test('an event whose commit failed is applied when the provider sends it again', async (t) => {
+  const checkout = await startCheckout(gym);
+  const event = await submitCard(checkout);
+  t.mock.method(console, 'error', () => {});
+  t.mock.method(server.db, 'runTransaction', () => Promise.reject(new Error('UNAVAILABLE')), { times: 1 });
+  assert.equal(await provider.deliverEvent(event), 500);
+  server.clock.advance(MINUTE_MS);
+  await provider.deliverEvent(event);
+  assert.deepEqual(await readStatuses(checkout), GRANTED);
+});
+
 test('the buyer gets one receipt by email, however often the success arrives', async () => {
   const { uid, email } = await server.createUser();
   const event = await submitCard(await startCheckout(gym, uid));
