@@ -30,6 +30,7 @@ export default function GymMap({ accessibilityLabel, style, children, ...canvasP
   return (
     <View
       role="group"
+      testID="map"
       aria-label={accessibilityLabel ?? t('discover.map.title')}
       onLayout={handleLayout}
       style={[styles.frame, style]}
