@@ -6,13 +6,13 @@ import { EMPTY_ACCOUNT, writeAccountDocuments } from '../../functions/membership
 
 const CUSTOMERS_PER_BATCH = 150;
 
-/** Stores one imported customer for each of `terms`, which are `{ startDate, endDate }`. */
+/** Stores one imported customer for each of `terms`, which are `{ startDate, endDate, details? }`. */
 export async function storeImportedCustomers(server, { gymId, planId }, terms) {
   const context = server.createContext({ gym: await server.read('gyms', gymId) });
   const ruleContext = getRuleContext(context);
   const plan = await server.read('plans', planId);
-  const accounts = terms.map((term, index) => {
-    const details = { ...EMPTY_CUSTOMER_DETAILS, name: `Customer ${index}` };
+  const accounts = terms.map(({ details: overrides, ...term }, index) => {
+    const details = { ...EMPTY_CUSTOMER_DETAILS, name: `Customer ${index}`, ...overrides };
     const input = {
       importId: 'import',
       details,
