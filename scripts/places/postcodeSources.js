@@ -10,7 +10,10 @@ import { readGeoNamesLocalities } from './postcodes.js';
 import { findRegionCode } from './regions.js';
 
 const FRENCH_COUNTRY_CODES = ['FR', 'GF', 'GP', 'MQ', 'RE', 'YT'];
+const FRENCH_DEPARTMENT_RADIUS_KM = 80;
 const INDIAN_CITY_MIN_POPULATION = 500_000;
+// A fourth digit of 0 marks a district's head city. The six largest cities have a whole sorting district.
+const INDIAN_CITY_POSTCODE = /^(\d{3}0|110|400|500|560|600|700)/;
 const INDIAN_CITY_RADIUS_KM = 22;
 const NAMESAKE_RADIUS_KM = 50;
 
@@ -72,10 +75,15 @@ function readCanadianLocalities({ packagesDirectory, regions }) {
     }));
 }
 
+function getFrenchDepartment(postcode) {
+  return postcode.slice(0, postcode >= '97' ? 3 : 2);
+}
+
 /** The source has no positions, so a postcode takes that of its most populous commune. */
 function readFrenchLocalities({ packagesDirectory, towns }) {
   const frenchTowns = towns.filter((town) => FRENCH_COUNTRY_CODES.includes(town.countryCode));
   const townsByCode = groupBy(frenchTowns, (town) => town.municipalityCode);
+  const townsByName = groupBy(frenchTowns, (town) => getNameKey(town.name));
 
   function findTown({ codeCommune, nomCommune }) {
     const [, city, number] = /^(\w+) (\d+)er? Arrondissement$/.exec(nomCommune) ?? [];
@@ -85,15 +93,32 @@ function readFrenchLocalities({ packagesDirectory, towns }) {
   }
 
   const communes = readJson(join(packagesDirectory, 'codes-postaux/codes-postaux.json'));
-  return [...groupBy(communes, (commune) => commune.codePostal)].flatMap(([postcode, group]) => {
-    const town = findLargestTown(group.map(findTown));
-    return town ? [{ ...town, postcode }] : [];
+  const entries = [...groupBy(communes, (commune) => commune.codePostal)].map(([postcode, group]) => ({
+    postcode,
+    communeName: group[0].nomCommune,
+    town: findLargestTown(group.map(findTown)),
+  }));
+  const locatedEntries = groupBy(
+    entries.filter((entry) => entry.town),
+    (entry) => getFrenchDepartment(entry.postcode),
+  );
+  return entries.flatMap(({ postcode, communeName, town }) => {
+    if (town) return [{ ...town, postcode }];
+    const departmentTowns =
+      locatedEntries.get(getFrenchDepartment(postcode))?.map((entry) => entry.town) ?? [];
+    if (departmentTowns.length === 0) return [];
+    // A merged commune has a new code but often its old name. A hamlet gets the middle of its department.
+    const centre = findMedoid(departmentTowns);
+    const namesake = townsByName
+      .get(getNameKey(communeName))
+      ?.find((other) => getDistanceKm(other, centre) <= FRENCH_DEPARTMENT_RADIUS_KM);
+    return [{ ...(namesake ?? centre), postcode }];
   });
 }
 
 /**
  * GeoNames estimates most Indian positions, some by tens of kilometres. A post office named after a town takes
- * the town's position, and a city's own postcodes (fourth digit 0) are kept within the city.
+ * the town's position, and a city's own postcodes are kept within the city.
  */
 function readIndianLocalities({ packagesDirectory, towns }) {
   const townsByName = indexTownsByName(towns, 'IN');
@@ -109,7 +134,8 @@ function readIndianLocalities({ packagesDirectory, towns }) {
       .get(getNameKey(group[0].districtName))
       ?.find(({ regionCode }) => regionCode === group[0].regionCode);
     const candidates = town ? [{ ...town, postcode }] : group;
-    if (postcode[3] !== '0' || !city || city.population < INDIAN_CITY_MIN_POPULATION) return candidates;
+    if (!INDIAN_CITY_POSTCODE.test(postcode) || !city || city.population < INDIAN_CITY_MIN_POPULATION)
+      return candidates;
     const isInCity = (locality) => getDistanceKm(locality, city) <= INDIAN_CITY_RADIUS_KM;
     const urbanCandidates = candidates.filter(isInCity);
     return (urbanCandidates.length > 0 ? urbanCandidates : [city]).map((locality) => ({
