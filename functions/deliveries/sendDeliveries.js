@@ -90,7 +90,10 @@ async function attemptSend(context, { snapshot, delivery, recipient, route }, me
 }
 
 /** Returns the channel on which the delivery may have gone out, or null. */
-async function processDelivery(context, task) {
+async function processDelivery(context, task, deadline) {
+  const now = context.clock.now();
+  if (now >= deadline) return null;
+
   const { snapshot, delivery, recipient, route } = task;
   if (delivery.claimedAt || route.reason) {
     const outcome = delivery.claimedAt ? UNKNOWN_OUTCOME : { status: 'skipped', reason: route.reason };
@@ -98,7 +101,6 @@ async function processDelivery(context, task) {
     return null;
   }
 
-  const now = context.clock.now();
   const sendAt = delivery.kind === 'reminder' ? getNextSendInstant(now, recipient.gym.timeZone) : now;
   if (sendAt > now) {
     await updateIfUnchanged(snapshot, { dueAt: sendAt });
@@ -119,14 +121,14 @@ async function processDelivery(context, task) {
   return outcome.status === 'sent' || outcome === UNKNOWN_OUTCOME ? channel : null;
 }
 
-/** Sends, skips or fails each of the due delivery `snapshots`. */
-export async function sendDeliveries(context, snapshots) {
+/** Sends, skips or fails each of the due delivery `snapshots`. Those not begun by `deadline` stay queued. */
+export async function sendDeliveries(context, snapshots, deadline = Infinity) {
   const tasks = await routeDeliveries(context, snapshots);
   const smsTasks = tasks.filter(({ delivery, route }) => route.channel === 'sms' && !delivery.claimedAt);
   const smsBudget = await reserveSmsBudget(context, smsTasks.length);
   for (const task of smsTasks.slice(smsBudget.grantedCount)) task.route = { reason: 'sms_budget_spent' };
 
-  const usedChannels = await pMap(tasks, (task) => processDelivery(context, task), {
+  const usedChannels = await pMap(tasks, (task) => processDelivery(context, task, deadline), {
     concurrency: SEND_CONCURRENCY,
     stopOnError: false,
   });
@@ -135,7 +137,7 @@ export async function sendDeliveries(context, snapshots) {
   );
 }
 
-/** Sends the due deliveries, or those of `outreachId`. It starts no page after `timeLimitMs`. */
+/** Sends the due deliveries, or those of `outreachId`. It starts none after `timeLimitMs`. */
 export async function sendDueDeliveries(context, { outreachId, timeLimitMs }) {
   const { db, clock } = context;
   const deadline = clock.now() + timeLimitMs;
@@ -144,6 +146,6 @@ export async function sendDueDeliveries(context, { outreachId, timeLimitMs }) {
   while (clock.now() < deadline) {
     const page = await scope.where('dueAt', '<=', clock.now()).orderBy('dueAt').limit(PAGE_SIZE).get();
     if (page.empty) return;
-    await sendDeliveries(context, page.docs);
+    await sendDeliveries(context, page.docs, deadline);
   }
 }

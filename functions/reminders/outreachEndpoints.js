@@ -20,7 +20,7 @@ import { assertChannelAvailable } from './assertChannelAvailable.js';
 import { findAudience } from './audiences.js';
 import { refreshOutreach, startOutreach } from './runOutreach.js';
 
-// The owner waits for this long at most, plus one page; the delivery job sends the rest.
+// The owner waits for about this long at most; the delivery job sends the rest.
 const IMMEDIATE_SEND_LIMIT_MS = 8000;
 
 /** The counter of the outreaches that are sent on the gym's `date`. */

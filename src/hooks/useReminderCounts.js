@@ -1,4 +1,4 @@
-import { getDeliveriesQuery, getReminderCountsQuery } from '../services/backend/reminders';
+import { getLatestRemindersQuery, getReminderCountsQuery } from '../services/backend/reminders';
 import { useFetch } from './useFetch';
 import { useLiveList } from './useLiveQuery';
 import { useOwnerGym } from './useOwnerGym';
@@ -7,7 +7,7 @@ import { useOwnerGym } from './useOwnerGym';
 export function useReminderCounts() {
   const gym = useOwnerGym();
   // A count cannot be listened to, so it is fetched again when the newest deliveries change.
-  const { data, status } = useLiveList(getDeliveriesQuery(gym.id, {}));
-  const version = [data[0]?.id, data.some((delivery) => delivery.status === 'queued')];
+  const { data, status } = useLiveList(getLatestRemindersQuery(gym.id));
+  const version = data.map((delivery) => `${delivery.id}:${delivery.status}`);
   return useFetch(status === 'loading' ? null : getReminderCountsQuery(gym.id, version)).data;
 }

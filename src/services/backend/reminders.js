@@ -48,6 +48,10 @@ export function getDeliveriesQuery(gymId, { outreachId = null, status = null }) 
   };
 }
 
+export function getLatestRemindersQuery(gymId) {
+  return { ...getDeliveriesQuery(gymId, {}), key: ['latestReminders', gymId], pageSize: 10 };
+}
+
 /** Fetches `{ sentCount, skippedCount, failedCount }` for all the gym's rules. `version` forces a new count. */
 export function getReminderCountsQuery(gymId, version) {
   return {
