@@ -6,7 +6,7 @@ import { getDistanceKm } from '../../functions/domain/discover/distance.js';
 import { getNameKey } from '../../functions/places/nameKeys.js';
 import { groupBy, readJson } from './collections.js';
 import { readJapaneseLocalities } from './japanesePostcodes.js';
-import { readGeoNamesLocalities } from './postcodes.js';
+import { findMedoid, readGeoNamesLocalities } from './postcodes.js';
 import { findRegionCode } from './regions.js';
 
 const FRENCH_COUNTRY_CODES = ['FR', 'GF', 'GP', 'MQ', 'RE', 'YT'];

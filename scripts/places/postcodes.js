@@ -20,7 +20,7 @@ export function readGeoNamesLocalities(path) {
 }
 
 /** Returns the locality with the least total distance to the others, so that outliers have no effect. */
-function findMedoid(localities) {
+export function findMedoid(localities) {
   const distanceSums = localities.map((locality) =>
     localities.reduce((sum, other) => sum + getDistanceKm(locality, other), 0),
   );
