@@ -34,7 +34,7 @@ export function buildCustomerDelivery(context, customer, fields) {
 }
 
 /** Resolves to false if `write` fails because another sender has created, changed or deleted the document. */
-async function tryConditionalWrite(write) {
+export async function tryConditionalWrite(write) {
   try {
     await write;
     return true;
@@ -50,50 +50,46 @@ export function queueDelivery({ db }, id, delivery) {
   return tryConditionalWrite(db.collection('deliveries').doc(id).create(delivery));
 }
 
-/** Resolves to false if the document has changed since `snapshot` was read. */
-export function updateIfUnchanged(snapshot, changes) {
-  return tryConditionalWrite(snapshot.ref.update(changes, { lastUpdateTime: snapshot.updateTime }));
+/** The precondition that lets exactly one of the senders holding `snapshot` write it. */
+export function requireUnchanged(snapshot) {
+  return { lastUpdateTime: snapshot.updateTime };
 }
 
-/** Resolves to true for exactly one of the senders that hold the same `snapshot`. */
-export function claimDelivery({ clock }, snapshot, fields) {
+export function claimDelivery({ clock }, batch, snapshot, fields) {
   const now = clock.now();
-  const attemptCount = snapshot.get('attemptCount') + 1;
-  return updateIfUnchanged(snapshot, {
-    ...fields,
-    attemptCount,
+  const claim = {
+    attemptCount: snapshot.get('attemptCount') + 1,
     claimedAt: now,
     dueAt: now + CLAIM_TIMEOUT_MS,
-  });
+  };
+  batch.update(snapshot.ref, { ...fields, ...claim }, requireUnchanged(snapshot));
 }
 
 /** Returns a claimed delivery to the queue. */
-export function requeueDelivery({ clock }, snapshot, { reason, retryDelayMs }) {
-  return tryConditionalWrite(
-    snapshot.ref.update({ reason, claimedAt: null, dueAt: clock.now() + retryDelayMs }),
-  );
+export function requeueDelivery({ clock }, batch, snapshot, { reason, retryDelayMs }) {
+  batch.update(snapshot.ref, { reason, claimedAt: null, dueAt: clock.now() + retryDelayMs });
 }
 
-/** Stores the final `{ status, reason, channel? }`, and adds it to the customer's history in the same commit. */
-export function settleDelivery({ db, clock }, snapshot, outcome, { hasClaim = false } = {}) {
+/** Stores the final `{ status, reason, channel? }` and adds it to the customer's history. */
+export function settleDelivery({ db, clock }, batch, snapshot, outcome, precondition = { exists: true }) {
   const now = clock.now();
   const { gymId, customerId, kind, channel, status, reason } = { ...snapshot.data(), ...outcome };
-  const batch = db.batch();
   // A notice's content may quote another person, so it is kept no longer than needed.
-  const changes = { status, reason, settledAt: now, dueAt: null, template: null, content: null };
-  batch.update(snapshot.ref, changes, hasClaim ? { exists: true } : { lastUpdateTime: snapshot.updateTime });
-  if (customerId) {
-    batch.set(db.collection('customerEvents').doc(`delivery_${snapshot.id}`), {
-      gymId,
-      customerId,
-      membershipId: null,
-      transactionId: null,
-      receiptNumber: null,
-      type: 'delivery',
-      at: now,
-      note: null,
-      details: { kind, channel, status, reason },
-    });
-  }
-  return tryConditionalWrite(batch.commit());
+  batch.update(
+    snapshot.ref,
+    { status, reason, settledAt: now, dueAt: null, template: null, content: null },
+    precondition,
+  );
+  if (!customerId) return;
+  batch.set(db.collection('customerEvents').doc(`delivery_${snapshot.id}`), {
+    gymId,
+    customerId,
+    membershipId: null,
+    transactionId: null,
+    receiptNumber: null,
+    type: 'delivery',
+    at: now,
+    note: null,
+    details: { kind, channel, status, reason },
+  });
 }

@@ -1,5 +1,10 @@
 import pMap from 'p-map';
-import { buildCustomerDelivery, queueDelivery, updateIfUnchanged } from '../deliveries/deliveryRecords.js';
+import {
+  buildCustomerDelivery,
+  queueDelivery,
+  requireUnchanged,
+  tryConditionalWrite,
+} from '../deliveries/deliveryRecords.js';
 import { readDocumentsById } from '../deliveries/readDocumentsById.js';
 import { HOUR_MS } from '../domain/calendar.js';
 import { canGymSend } from '../domain/reminders/routing.js';
@@ -65,7 +70,7 @@ async function runRules(context, snapshots) {
     const plan = plans.get(rule.planId);
     if (canGymSend(gym) && plan?.reminderEligible) await queueRuleDeliveries(context, rule, gym, plan);
     const nextRunAt = gym ? getNextSendInstant(now + RULE_INTERVAL_MS, gym.timeZone) : null;
-    await updateIfUnchanged(snapshot, { nextRunAt });
+    await tryConditionalWrite(snapshot.ref.update({ nextRunAt }, requireUnchanged(snapshot)));
   }
 
   await pMap(snapshots, runRule, { concurrency: RULE_CONCURRENCY, stopOnError: false });

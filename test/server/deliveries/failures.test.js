@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SEND_CONCURRENCY } from '../../../functions/deliveries/sendDeliveries.js';
+import { MAX_CLAIMED_COUNT } from '../../../functions/deliveries/sendDeliveries.js';
 import { MINUTE_MS } from '../../../functions/domain/calendar.js';
 import { createTestServer } from '../../support/createTestServer.js';
 import { createReminderGym } from '../../support/reminderFixtures.js';
@@ -44,17 +44,17 @@ test('a sender that runs twice at once reaches everybody once', async (t) => {
 
 test('after a sender stops halfway, the next run sends the rest and fails the unknown sends', async (t) => {
   const smtp = await connectSmtpServer(t);
-  const memberCount = SEND_CONCURRENCY + 10;
+  const memberCount = MAX_CLAIMED_COUNT + 10;
   const outreach = await createDueOutreach(memberCount);
 
-  // Every worker of the first run hands over one email and then never continues, like a killed process.
+  // The first run hands over the emails that it has claimed and then never continues, like a killed process.
   await new Promise((resolve, reject) => {
     let stoppedCount = 0;
     server.ports.email = {
       async send(email) {
         await smtp.sender.send(email);
         stoppedCount += 1;
-        if (stoppedCount === SEND_CONCURRENCY) resolve();
+        if (stoppedCount === MAX_CLAIMED_COUNT) resolve();
         await new Promise(() => {});
       },
     };
@@ -68,7 +68,7 @@ test('after a sender stops halfway, the next run sends the rest and fails the un
   assert.deepEqual(await outreach.getSummary(), {
     status: 'sent',
     sentCount: 10,
-    failedCount: SEND_CONCURRENCY,
+    failedCount: MAX_CLAIMED_COUNT,
   });
   const failures = await outreach.getOutcomes({ status: 'failed' });
   assert.deepEqual(new Set(Object.values(failures)), new Set(['outcome_unknown']));
