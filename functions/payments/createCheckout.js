@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createCustomerDetails, getConsentFields } from '../domain/customers/details.js';
-import { createAccount, updateCustomer } from '../domain/memberships/account.js';
+import { createCustomerDetails } from '../domain/customers/details.js';
+import { createAccount } from '../domain/memberships/account.js';
 import { startCheckout } from '../domain/memberships/checkout.js';
 import { sellMembership } from '../domain/memberships/sale.js';
 import { qrTokenSchema } from '../domain/memberships/schemas.js';
@@ -12,6 +12,7 @@ import { endDateFor } from '../domain/terms.js';
 import { commitAccount, getRuleContext } from '../memberships/commitCustomer.js';
 import { readAccount } from '../memberships/readAccount.js';
 import { EMPTY_ACCOUNT } from '../memberships/writeAccount.js';
+import { setMemberConsent } from '../reminders/consent.js';
 import { readDocument } from '../runtime/documents.js';
 import { runOnce } from '../runtime/runOnce.js';
 import { offerSchema, readOffer } from './checkoutOffer.js';
@@ -46,13 +47,6 @@ async function createBuyerAccount(context, transaction) {
   return createAccount({ details: { ...details, userId: user.id } }, getRuleContext(context));
 }
 
-function addConsent(account, { now }) {
-  return updateCustomer(account, {
-    ...getConsentFields(true, { now, consentSource: 'member' }),
-    optedOutAt: null,
-  });
-}
-
 /** Stores the membership and, unless it is free, its pending payment. Returns their ids. */
 async function recordPurchase(callerContext, transaction, input) {
   const offer = await readOffer(callerContext, input, transaction);
@@ -62,8 +56,7 @@ async function recordPurchase(callerContext, transaction, input) {
   const ruleContext = getRuleContext(context);
   const { payoutAccountId } = await readDocument(getPayoutAccountReference(context, gym.id), transaction);
   const before = customer ? await readAccount(context, transaction, customer.id) : EMPTY_ACCOUNT;
-  const buyer = customer ? before : await createBuyerAccount(context, transaction);
-  const account = input.marketingConsent ? addConsent(buyer, context) : buyer;
+  const account = customer ? before : await createBuyerAccount(context, transaction);
 
   const membershipId = ruleContext.createId();
   const sale = { plan, membershipId, qrToken: input.qrToken, startDate: input.startDate, source: 'online' };
@@ -100,6 +93,7 @@ export const createCheckout = {
     const ids = await runOnce(context, input.requestId, (transaction) =>
       recordPurchase(context, transaction, input),
     );
+    if (input.marketingConsent) await setMemberConsent(context, input.gymId, true);
     if (ids.transactionId)
       return { ...ids, url: await openSession(context, ids.transactionId, input.returnUrl) };
     await sendSaleNotices(context, { membershipId: ids.membershipId, payment: null });

@@ -91,21 +91,26 @@ export const getGymConsent = {
   },
 };
 
+/** Records the caller's decision for `gymId`. Returns false if another holder's opt-out prevents consent. */
+export async function setMemberConsent(callerContext, gymId, marketingConsent) {
+  const { db, caller } = callerContext;
+  const context = { ...callerContext, gym: await readDocument(db.collection('gyms').doc(gymId)) };
+  const holderId = getMarketingOptOutId(context, gymId, caller.uid);
+  return db.runTransaction(async (transaction) => {
+    const customer = await readLinkedCustomer(context, { gymId, userId: caller.uid }, transaction);
+    assertReason(context.gym && customer, 'not_found');
+    const decision = { customer, holderId, optOuts: await readOptOuts(context, transaction, customer) };
+    if (marketingConsent) return commitOptIn(context, transaction, decision);
+    await commitOptOut(context, transaction, decision);
+    return true;
+  });
+}
+
 export const setGymConsent = {
   access: 'user',
   schema: gymInputSchema.extend({ marketingConsent: z.boolean() }),
   rateLimit: { maxCount: 30, windowMinutes: 60 },
-  async handle(callerContext, { gymId, marketingConsent }) {
-    const { db, caller } = callerContext;
-    const context = { ...callerContext, gym: await readDocument(db.collection('gyms').doc(gymId)) };
-    const holderId = getMarketingOptOutId(context, gymId, caller.uid);
-    await db.runTransaction(async (transaction) => {
-      const customer = await readLinkedCustomer(context, { gymId, userId: caller.uid }, transaction);
-      assertReason(context.gym && customer, 'not_found');
-      const decision = { customer, holderId, optOuts: await readOptOuts(context, transaction, customer) };
-      if (marketingConsent)
-        assertReason(await commitOptIn(context, transaction, decision), 'opt_out_not_own');
-      else await commitOptOut(context, transaction, decision);
-    });
+  async handle(context, { gymId, marketingConsent }) {
+    assertReason(await setMemberConsent(context, gymId, marketingConsent), 'opt_out_not_own');
   },
 };
