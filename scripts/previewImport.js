@@ -69,8 +69,10 @@ function describeCustomer({ name, phone, email, marketingConsent, terms }, fileR
 async function printPreview() {
   const { filePath, options } = parseCommandLine();
   const sheets = await readFileSheets(await readFile(filePath));
-  const { rows } = sheets[selectSheetIndex(sheets)];
-  const { records: fileRecords, rejected, questions } = await readRecords(rows, detectLayout(rows), options);
+  const sheet = sheets[selectSheetIndex(sheets)];
+  const layout = detectLayout(sheet.rows);
+  if (layout.isInferred) console.error(t('review.columnsInferred'));
+  const { records: fileRecords, rejected, questions } = await readRecords(sheet, layout, options);
   const { records, filePlans } = await resolveRecords(fileRecords, options);
   const preview = {
     customers: records.map((record, index) => describeCustomer(record, fileRecords[index], filePlans)),

@@ -25,7 +25,7 @@ export function useImportDraft(sheets) {
   const [choices, setChoices] = useState(() => createChoices(sheets, selectSheetIndex(sheets)));
   const [progress, setProgress] = useState(0);
   const { sheetIndex, layout, answers, planChoices, defaultEndDate, decisions } = choices;
-  const { rows } = sheets[sheetIndex];
+  const sheet = sheets[sheetIndex];
   const { language } = i18n;
   const unnamedPlanName = t('imports.unnamedPlan');
 
@@ -33,7 +33,7 @@ export function useImportDraft(sheets) {
 
   const readFile = useCallback(
     (signal) =>
-      readRecords(rows, layout, {
+      readRecords(sheet, layout, {
         countryCode,
         currency,
         language,
@@ -42,7 +42,7 @@ export function useImportDraft(sheets) {
         signal,
         onProgress: setProgress,
       }),
-    [rows, layout, countryCode, currency, language, today, answers],
+    [sheet, layout, countryCode, currency, language, today, answers],
   );
   const reading = useAsyncResult(readFile);
 
@@ -72,7 +72,7 @@ export function useImportDraft(sheets) {
   return {
     ...choices,
     sheets,
-    rows,
+    rows: sheet.rows,
     today,
     progress,
     review,

@@ -24,8 +24,8 @@ export function getImportFixturePath(fileName) {
 export async function readImport(content, overrides) {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
   const sheets = typeof content === 'string' ? readTextSheets(content) : await readFileSheets(content);
-  const { rows } = sheets[selectSheetIndex(sheets)];
-  const reading = await readRecords(rows, detectLayout(rows), options);
+  const sheet = sheets[selectSheetIndex(sheets)];
+  const reading = await readRecords(sheet, detectLayout(sheet.rows), options);
   return { ...reading, ...(await resolveRecords(reading.records, options)) };
 }
 

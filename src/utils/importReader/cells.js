@@ -8,7 +8,7 @@ const INVISIBLE_CHARACTER = /[\0\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u206
 const TEXT_GUARD = /^'(?='*[=+\-@]|\d[\d ]*$)|^="([^"]*)"$/;
 // Includes "$ -", the accounting format's zero. Case-sensitive, because "Null" is a surname.
 const EMPTY_PLACEHOLDER =
-  /^(\p{Sc}? ?[-–—.]+ ?\p{Sc}?|#?N\/A|n\/a|NULL|null|[Nn]one|undefined|0000-00-00.*)$/u;
+  /^(\p{Sc}? ?[-–—.]+ ?\p{Sc}?|#?N\/A|n\/a|NaN|NULL|null|[Nn]one|undefined|0000-00-00.*)$/u;
 
 export function createWordSet(list) {
   return new Set(list.split(',').map(normalizeSearchText));

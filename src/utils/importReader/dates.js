@@ -19,7 +19,8 @@ const MONTH_NAMES = [
   'december, dec, diciembre, dic, dezember, dez, दिसंबर, दिसम्बर, दिस, ديسمبر',
 ].map(createWordSet);
 
-const SERIAL_DATE_EPOCH = '1899-12-30';
+const SERIAL_EPOCH_1900 = '1899-12-30';
+const SERIAL_EPOCH_1904 = '1904-01-01';
 const SERIAL_DATE = /^(\d{5})([.,]\d+)?$/;
 const TIME_SUFFIX = /[T ]\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST_DATE = /^(\d{4}) (\d{1,2}) (\d{1,2})$/;
@@ -65,11 +66,12 @@ function createReadings(dayFirst, monthFirst = dayFirst) {
  * Returns `{ dayFirst, monthFirst }`: the date that `text` means in each order, null where it is impossible.
  * Returns null when `text` is no date. A two-digit year resolves to the latest year up to `maxYear`.
  */
-export function parseDateReadings(text, maxYear = DEFAULT_MAX_YEAR) {
+export function parseDateReadings(text, { maxYear = DEFAULT_MAX_YEAR, uses1904Dates = false } = {}) {
   if (text.length > MAX_DATE_TEXT_LENGTH) return null;
   const dateText = normalizeDigits(text).replace(TIME_SUFFIX, '');
   const serialMatch = SERIAL_DATE.exec(dateText);
-  if (serialMatch) return createReadings(addDays(SERIAL_DATE_EPOCH, Number(serialMatch[1])));
+  const serialEpoch = uses1904Dates ? SERIAL_EPOCH_1904 : SERIAL_EPOCH_1900;
+  if (serialMatch) return createReadings(addDays(serialEpoch, Number(serialMatch[1])));
 
   const normalizedText = normalizeSearchText(dateText);
   const unambiguousDate = parseUnambiguousDate(normalizedText, maxYear);

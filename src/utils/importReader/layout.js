@@ -92,8 +92,9 @@ export function hasNameColumn({ columns }) {
 
 /** Returns the index of the sheet that looks most like a customer list. */
 export function selectSheetIndex(sheets) {
-  const scores = sheets.map(({ rows }) =>
-    hasNameColumn(detectLayout(rows)) ? findHeaderRow(rows).fieldCount : -1,
-  );
+  const scores = sheets.map(({ rows }) => {
+    const { index, fieldCount } = findHeaderRow(rows);
+    return index >= 0 && hasNameColumn(createLayout(rows, index)) ? fieldCount + 1 : fieldCount;
+  });
   return scores.indexOf(Math.max(...scores));
 }

@@ -49,10 +49,10 @@ function joinRepeatedRow(record, repeat, reader) {
 }
 
 /**
- * Returns `{ records, rejected, questions }` for `rows` under `layout`.
+ * Returns `{ records, rejected, questions }` for a sheet under `layout`.
  * `options` is `{ countryCode, currency, language, today, answers?, signal?, onProgress? }`.
  */
-export async function readRecords(rows, layout, options) {
+export async function readRecords({ rows, uses1904Dates }, layout, options) {
   const dataRows = listDataRows(rows, layout);
   if (!hasNameColumn(layout)) return { records: [], rejected: [], questions: [{ type: 'nameColumn' }] };
 
@@ -61,7 +61,7 @@ export async function readRecords(rows, layout, options) {
   );
   const readers = dataRows.map((dataRow) => createRowReader(dataRow, columnsByField));
   const { conventions, questions } = await detectConventions(readers, options);
-  const rowOptions = { ...options, ...conventions };
+  const rowOptions = { ...options, ...conventions, uses1904Dates };
   const personIndex = createPersonIndex();
   const records = [];
   const rejected = [];

@@ -69,10 +69,10 @@ function readShortText(reader, field, maxLength) {
   return null;
 }
 
-function readBirthDate(reader, { dateOrder, today }) {
+function readBirthDate(reader, { dateOrder, today, uses1904Dates }) {
   const value = reader.getValue('birthDate');
   if (!value) return null;
-  const readings = parseDateReadings(value.text, Number(today.slice(0, 4)));
+  const readings = parseDateReadings(value.text, { maxYear: Number(today.slice(0, 4)), uses1904Dates });
   const birthDate = readings && resolveDate(readings, dateOrder);
   if (readings && (birthDate === null || birthDate <= today)) return birthDate;
   reader.flagValue('unreadable_birth_date', value);
@@ -123,10 +123,10 @@ function getLimitText(reader, field) {
   return text === '∞' || UNLIMITED_WORDS.has(normalizeSearchText(text)) ? '' : text;
 }
 
-function readTermDate(reader, field, { dateOrder }) {
+function readTermDate(reader, field, { dateOrder, uses1904Dates }) {
   const text = getLimitText(reader, field);
   if (text === '') return null;
-  const readings = parseDateReadings(text);
+  const readings = parseDateReadings(text, { uses1904Dates });
   assertReason(readings, 'invalid_date', { value: text });
   return resolveDate(readings, dateOrder);
 }

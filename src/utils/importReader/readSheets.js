@@ -1,4 +1,4 @@
-// Turns a file or pasted text into sheets: `{ name, rows }`, where rows[0] is the spreadsheet's row 1.
+// Turns a file or pasted text into sheets: `{ name, rows, uses1904Dates? }`, where rows[0] is row 1.
 import Papa from 'papaparse';
 import {
   MAX_IMPORT_BYTES,
@@ -12,6 +12,8 @@ import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from './layout.js';
 import { isZipArchive, readWorkbook } from './readWorkbook.js';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+// Papa keeps the quotes of a cell that follows a separator and a space.
+const PADDED_QUOTED_CELL = /^ +"([^"]*)"$/;
 
 export function assertImportSize(byteCount) {
   assertReason(byteCount <= MAX_IMPORT_BYTES, 'import_file_too_large', { max: MAX_IMPORT_MEGABYTES });
@@ -35,7 +37,11 @@ function selectDelimiter(text) {
 
 function parseDelimitedText(rawText) {
   const text = rawText.replace(/\r\n?/g, '\n');
-  const { data, errors } = Papa.parse(text, { delimiter: selectDelimiter(text), newline: '\n' });
+  const { data, errors } = Papa.parse(text, {
+    delimiter: selectDelimiter(text),
+    newline: '\n',
+    transform: (cell) => cell.replace(PADDED_QUOTED_CELL, '$1'),
+  });
   // An unbalanced quote merges the following rows into one cell.
   if (errors.length > 0) throw new ReasonError('import_unbalanced_quote', { row: errors[0].row + 1 });
   return data;

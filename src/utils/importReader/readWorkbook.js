@@ -7,6 +7,8 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const XML_ENTRY_NAME = /\.xml(\.rels)?$/;
 // A value past column ZZ or row 99,999. The parser fills the whole grid up to it, which exhausts memory.
 const DISTANT_CELL = /<c r="([A-Z]{3}\d+|[A-Z]+\d{6,})"[^>/]*>/;
+// The parser applies this setting to date cells, but a date formatted as a plain number needs it too.
+const DATE_SYSTEM_1904 = /date1904="(1|true)"/;
 
 export function isZipArchive(bytes) {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
@@ -42,7 +44,12 @@ export async function readWorkbook(bytes) {
     assertReason(!hasDistantCell, 'import_distant_cell');
     // The parser inflates large entries in a Worker, which Hermes lacks; stored entries need none.
     const sheets = await readXlsxFile(zipSync(entries, { level: 0 }));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(convertCell)) }));
+    const uses1904Dates = DATE_SYSTEM_1904.test(strFromU8(entries['xl/workbook.xml']));
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      uses1904Dates,
+      rows: data.map((row) => row.map(convertCell)),
+    }));
   } catch (error) {
     throw error instanceof ReasonError ? error : new ReasonError('import_unreadable_file');
   }

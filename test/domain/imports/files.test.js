@@ -31,6 +31,14 @@ function describeRecords({ records, filePlans }) {
   ]);
 }
 
+/** Returns the bytes of workbook.xlsx with `editXml` applied to each of its entries. */
+async function editWorkbook(editXml) {
+  const entries = Object.entries(unzipSync(await readFile(getImportFixturePath('workbook.xlsx'))));
+  return zipSync(
+    Object.fromEntries(entries.map(([name, bytes]) => [name, strToU8(editXml(strFromU8(bytes)))])),
+  );
+}
+
 describe('sample files', () => {
   for (const fileName of ['clean.csv', 'report-with-title.csv', 'german-excel.csv', 'workbook.xlsx']) {
     test(`${fileName} gives the three members`, async () => {
@@ -61,6 +69,18 @@ describe('sample files', () => {
       records.map(({ owedMinor }) => owedMinor),
       [2990, 120000, 0],
     );
+  });
+
+  test("plain serial numbers follow the workbook's 1904 date system", async () => {
+    const bytes = await editWorkbook((xml) =>
+      xml.replace('<workbookPr', '$& date1904="1"').replace(/ s="\d+"/g, ''),
+    );
+    assert.equal((await readImport(bytes)).records[0].terms[0].startDate, '2030-12-16');
+  });
+
+  test('a summary sheet is not chosen over a list with an unknown name column', async () => {
+    const bytes = await editWorkbook((xml) => xml.replace('>Name<', '>Who<'));
+    assert.deepEqual((await readImport(bytes)).questions, [{ type: 'nameColumn' }]);
   });
 
   test('zero credits on an unlimited plan do not use it up', async () => {
@@ -115,6 +135,7 @@ describe('ways of saving one table', () => {
     'decomposed accents': cleanText.normalize('NFD'),
     'no-break spaces': cleanText.replaceAll(' ', '\u00a0'),
     'a code fence': `\`\`\`csv\n${cleanText}\`\`\``,
+    'quoted cells after a space': cleanText.replace(/,([^,\n]*)/g, ', "$1"'),
     'a sep= line': `sep=;\n${cleanText.replaceAll(',', ';')}`,
     'a space after each comma': cleanText.replaceAll(',', ', '),
     'a row of group names': `Member,Contact,,Membership,,,\n${cleanText}`,
@@ -160,10 +181,8 @@ describe('refused files', () => {
     }));
 
   test("a value in a sheet's last cell is refused before the grid is built", async () => {
-    const entries = unzipSync(await readFile(getImportFixturePath('workbook.xlsx')));
-    const entryName = 'xl/worksheets/sheet1.xml';
     const distantRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
-    entries[entryName] = strToU8(strFromU8(entries[entryName]).replace('</sheetData>', `${distantRow}$&`));
-    await assert.rejects(readImport(zipSync(entries)), { reason: 'import_distant_cell' });
+    const bytes = await editWorkbook((xml) => xml.replace('</sheetData>', `${distantRow}$&`));
+    await assert.rejects(readImport(bytes), { reason: 'import_distant_cell' });
   });
 });
