@@ -15,16 +15,18 @@ export function startUndo(context, importId) {
   });
 }
 
-async function listDependentReferences({ db, gym }, transaction, customerIds) {
+// The caller has locked the customers, and every change to their documents needs that lock.
+async function listDependentReferences({ db, gym }, customerIds) {
   if (customerIds.length === 0) return [];
-  const snapshots = await Promise.all(
-    DEPENDENT_COLLECTIONS.map((name) =>
-      transaction.get(
-        db.collection(name).where('gymId', '==', gym.id).where('customerId', 'in', customerIds).select(),
-      ),
-    ),
+  const queries = DEPENDENT_COLLECTIONS.map((name) =>
+    db.collection(name).where('gymId', '==', gym.id).where('customerId', 'in', customerIds),
   );
-  return snapshots.flatMap(({ docs }) => docs.map(({ ref }) => ref));
+  return (await Promise.all(queries.map(listReferences))).flat();
+}
+
+async function listReferences(query) {
+  const { docs } = await query.select().get();
+  return docs.map(({ ref }) => ref);
 }
 
 async function isPlanUnused({ db, gym }, transaction, planId) {
@@ -50,25 +52,27 @@ async function finishUndo(context, transaction, importRun) {
 
 /** Removes the untouched customers among the import's next page, or finishes the undo after the last. */
 export async function removeNextPage(context, transaction, importRun) {
-  const collection = context.db.collection('customers');
-  const query = collection
-    .where('importId', '==', importRun.id)
+  const { id: importId, undoCursor } = importRun;
+  const query = context.db
+    .collection('customers')
+    .where('importId', '==', importId)
     .orderBy(FieldPath.documentId())
-    .select('modifiedAt')
     .limit(UNDO_PAGE_SIZE);
-  const customers = await readDocuments(
-    importRun.undoCursor ? query.startAfter(importRun.undoCursor) : query,
-    transaction,
-  );
-  if (customers.length === 0) return finishUndo(context, transaction, importRun);
+  const references = await listReferences(undoCursor ? query.startAfter(undoCursor) : query);
+  if (references.length === 0) return finishUndo(context, transaction, importRun);
 
-  const untouchedIds = customers.filter(({ modifiedAt }) => modifiedAt === null).map(({ id }) => id);
-  const dependentReferences = await listDependentReferences(context, transaction, untouchedIds);
-  for (const reference of dependentReferences) transaction.delete(reference);
-  for (const customerId of untouchedIds) transaction.delete(collection.doc(customerId));
+  const snapshots = await transaction.getAll(...references, { fieldMask: ['modifiedAt'] });
+  const untouchedReferences = snapshots
+    .filter((snapshot) => snapshot.get('modifiedAt') === null)
+    .map(({ ref }) => ref);
+  const dependentReferences = await listDependentReferences(
+    context,
+    untouchedReferences.map(({ id }) => id),
+  );
+  for (const reference of [...untouchedReferences, ...dependentReferences]) transaction.delete(reference);
   return updateImport(context, transaction, importRun, {
-    removedCount: importRun.removedCount + untouchedIds.length,
-    keptCount: importRun.keptCount + customers.length - untouchedIds.length,
-    undoCursor: customers.at(-1).id,
+    removedCount: importRun.removedCount + untouchedReferences.length,
+    keptCount: importRun.keptCount + references.length - untouchedReferences.length,
+    undoCursor: references.at(-1).id,
   });
 }
