@@ -12,7 +12,7 @@ import { usePalette } from '../../hooks/useTheme';
 import { translateError } from '../../i18n/translateError';
 import { convertError } from '../../services/backend/convertError';
 import { getImportListQuery } from '../../services/backend/imports';
-import { saveCsvFile } from '../../services/device/files';
+import { saveTextFile } from '../../services/device/files';
 import { pickFile } from '../../services/device/pickFile';
 import { buildCsv } from '../../utils/buildExportCsv';
 import { IMPORT_FIELDS } from '../../utils/importReader/columns';
@@ -96,7 +96,9 @@ export default function ChooseStep({ onChoose, onOpenImport }) {
           title={t('imports.choose.template')}
           hint={t('imports.choose.templateHint')}
           onPress={() =>
-            saveCsvFile(TEMPLATE_FILE_NAME, buildCsv(TEMPLATE_FIELDS, [], csvOptions)).catch(showError)
+            saveTextFile(TEMPLATE_FILE_NAME, buildCsv(TEMPLATE_FIELDS, [], csvOptions), 'csv').catch(
+              showError,
+            )
           }
         />
       </RowGroup>

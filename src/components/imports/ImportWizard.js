@@ -1,8 +1,7 @@
 // Steps 2 and 3 of an import, which share one draft.
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { askConfirmation } from '..';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useImportDraft } from '../../hooks/useImportDraft';
 import ConfirmStep from './ConfirmStep';
 import ReviewStep from './ReviewStep';
@@ -11,19 +10,13 @@ export default function ImportWizard({ source, onCancel, onStarted }) {
   const { t } = useTranslation();
   const draft = useImportDraft(source.sheets);
   const [isConfirming, setIsConfirming] = useState(false);
+  const confirmDiscard = useConfirmDiscard();
+  useDiscardGuard(true);
 
   async function goBack() {
-    if (isConfirming) return setIsConfirming(false);
-    const isDiscarded = await askConfirmation({
-      title: t('imports.discard.title'),
-      message: t('imports.discard.message'),
-      confirmLabel: t('imports.discard.confirm'),
-      isDestructive: true,
-    });
-    if (isDiscarded) onCancel();
+    if (isConfirming) setIsConfirming(false);
+    else if (await confirmDiscard()) onCancel();
   }
-
-  usePreventRemove(true, goBack);
 
   return isConfirming && draft.review ? (
     <ConfirmStep fileName={source.fileName} draft={draft} onBack={goBack} onStarted={onStarted} />

@@ -14,7 +14,7 @@ import { useToday } from '../../hooks/useNow';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { usePalette } from '../../hooks/useTheme';
 import { fetchExportRows } from '../../services/backend/books';
-import { saveCsvFile } from '../../services/device/files';
+import { saveTextFile } from '../../services/device/files';
 import { buildExportCsv } from '../../utils/buildExportCsv';
 
 const KIND_TILES = {
@@ -41,7 +41,7 @@ export default function ExportScreen({ route }) {
     reportProgress(0);
     const rows = await fetchExportRows(backend, { gymId: gym.id, kind, filter, tag }, reportProgress);
     assertReason(rows.length > 0, 'nothing_to_export');
-    await saveCsvFile(`gymnook-${kind}-${today}.csv`, buildExportCsv(kind, rows, csvOptions));
+    await saveTextFile(`gymnook-${kind}-${today}.csv`, buildExportCsv(kind, rows, csvOptions), 'csv');
     showToast(t('books.export.done', { count: rows.length, total: formatNumber(rows.length) }));
   });
   const busyKind = exportAction.isBusy ? progress?.kind : null;

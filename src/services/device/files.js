@@ -1,6 +1,7 @@
 // Files on a phone.
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { FILE_TYPES } from './fileTypes';
 
 /** Returns the bytes of a document picker `asset`, and deletes the picker's cached copy of it. */
 export async function readPickedFile(asset) {
@@ -10,8 +11,8 @@ export async function readPickedFile(asset) {
   return bytes;
 }
 
-/** Offers `text` as a CSV file in the share sheet, which includes saving to the device. */
-export async function saveCsvFile(fileName, text) {
+/** Offers `text` as a file in the share sheet, which includes saving to the device. */
+export async function saveTextFile(fileName, text, type) {
   // The receiving app may read the file after shareAsync resolves, so only the previous export is deleted.
   const directory = new Directory(Paths.cache, 'exports');
   if (directory.exists) directory.delete();
@@ -19,5 +20,5 @@ export async function saveCsvFile(fileName, text) {
   const file = new File(directory, fileName);
   file.create();
   file.write(text);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  await shareAsync(file.uri, FILE_TYPES[type]);
 }
