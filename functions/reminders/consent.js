@@ -12,7 +12,7 @@ import { addEvent, updateCustomer } from '../domain/memberships/account.js';
 import { assertReason } from '../domain/ReasonError.js';
 import { gymInputSchema } from '../domain/schemas.js';
 import { commitCustomer } from '../memberships/commitCustomer.js';
-import { readDocument, readDocuments } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
 
 function commitDecision(context, transaction, customerId, marketingConsent) {
   const { now } = context;

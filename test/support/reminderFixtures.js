@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createCustomerDetails } from '../../functions/domain/customers/details.js';
 import { createAccount } from '../../functions/domain/memberships/account.js';
-import { deriveAccount } from '../../functions/domain/memberships/deriveAccount.js';
-import { createImportedAccount } from '../../functions/domain/memberships/importedAccount.js';
 import { commitAccount, getRuleContext } from '../../functions/memberships/commitCustomer.js';
-import { EMPTY_ACCOUNT, writeAccountDocuments } from '../../functions/memberships/writeAccount.js';
+import { EMPTY_ACCOUNT } from '../../functions/memberships/writeAccount.js';
+import { storeImportedCustomers } from './storeImportedCustomers.js';
 
 export const DEFAULT_TEMPLATE = 'Hi {name}, your {plan} plan ends on {endDate}.';
 
@@ -20,8 +19,6 @@ const DEFAULT_OUTREACH = { audience: { type: 'active' }, channel: 'email', templ
 /** `server.createGym()` with builders for customers, rules and outreaches. */
 export async function createReminderGym(server, options) {
   const gym = await server.createGym({ hasPhoto: false, isPublished: false, ...options });
-  const gymDocument = await server.read('gyms', gym.gymId);
-  const createContext = () => server.createContext({ gym: gymDocument });
 
   /** By default a customer has consented, and has an email address made from their name. */
   function buildDetails({ name = 'Ana', ...fields }) {
@@ -42,7 +39,7 @@ export async function createReminderGym(server, options) {
 
   /** Adds a customer with one membership. `userId` links them to an account. Returns the sale's ids. */
   async function addMember({ startDate, planId = gym.planId, ...fields } = {}) {
-    const context = createContext();
+    const context = server.createContext({ gym: await server.read('gyms', gym.gymId) });
     const account = createAccount({ details: buildDetails(fields) }, getRuleContext(context));
     await server.db.runTransaction((transaction) =>
       commitAccount(context, transaction, EMPTY_ACCOUNT, account),
@@ -50,24 +47,12 @@ export async function createReminderGym(server, options) {
     return sellMembership(account.customer.id, { startDate, planId });
   }
 
-  /** Writes `count` customers in one batch, as an import does. */
-  async function importMembers(count, { startDate, endDate }) {
-    const context = createContext();
-    const ruleContext = getRuleContext(context);
-    const plan = await server.read('plans', gym.planId);
-    const batch = server.db.batch();
-    for (let index = 0; index < count; index += 1) {
-      const memberships = [{ plan, startDate, endDate, qrToken: randomUUID() }];
-      const row = {
-        importId: 'import',
-        details: buildDetails({ name: `Member ${index}` }),
-        balanceMinor: 0,
-        memberships,
-      };
-      const account = deriveAccount(createImportedAccount(row, ruleContext), ruleContext);
-      writeAccountDocuments(context, batch, EMPTY_ACCOUNT, account);
-    }
-    await batch.commit();
+  function importMembers(count, term) {
+    const terms = Array.from({ length: count }, (_value, index) => ({
+      ...term,
+      details: buildDetails({ name: `Member ${index}` }),
+    }));
+    return storeImportedCustomers(server, gym, terms);
   }
 
   async function addRule(fields) {

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { HOUR_MS } from '../../../functions/domain/calendar.js';
-import { createTestServer, DEFAULT_TEST_INSTANT } from '../../support/createTestServer.js';
+import { createTestServer } from '../../support/createTestServer.js';
 import { createReminderGym } from '../../support/reminderFixtures.js';
+import { DEFAULT_TEST_INSTANT } from '../../support/testInstant.js';
 
 const server = await createTestServer({ environment: { SMS_DAILY_BUDGET: '2' }, ports: { push: null } });
 

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { getInstant, getLocalDate } from '../../../functions/domain/calendar.js';
 import { SendError } from '../../../functions/ports/SendError.js';
-import { createTestServer, DEFAULT_TEST_INSTANT } from '../../support/createTestServer.js';
+import { createTestServer } from '../../support/createTestServer.js';
 import { createReminderGym } from '../../support/reminderFixtures.js';
+import { DEFAULT_TEST_INSTANT } from '../../support/testInstant.js';
 
 const TIME_ZONE = 'America/Chicago';
 const AFTER_RULE = { trigger: 'after_end', offsetDays: 3 };
