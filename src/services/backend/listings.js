@@ -21,6 +21,13 @@ export function getOwnerPlansQuery(gymId, status) {
   };
 }
 
+export function getCurrencyChangeQuery(gymId) {
+  return {
+    key: ['currencyChange', gymId],
+    fetch: (backend) => backend.callEndpoint('previewCurrencyChange', { gymId }),
+  };
+}
+
 /** Uses a transaction because that fails without a connection, whereas updateDoc() would never settle. */
 export function saveGymDraft({ db }, { gymId, changes }) {
   return runTransaction(db, async (transaction) => {
@@ -29,7 +36,8 @@ export function saveGymDraft({ db }, { gymId, changes }) {
 }
 
 /** Saves `changes` to the working copy, then has the server validate it and copy it to the listing. */
-export async function saveListing(backend, { gymId, changes }) {
+export async function saveListing(backend, { gymId, changes: { currency, ...changes } }) {
+  if (currency) await backend.callEndpoint('changeCurrency', { gymId, currency });
   await saveGymDraft(backend, { gymId, changes });
   await backend.callEndpoint('applyListing', { gymId });
 }

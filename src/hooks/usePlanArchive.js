@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { translateError } from '../i18n/translateError';
+import { showToast } from '../stores/feedback';
+import { useAction } from './useAction';
+
+/** Archives and restores plans, and reports each result in a toast. */
+export function usePlanArchive() {
+  const { t } = useTranslation();
+  const archiving = useAction('archivePlan');
+  const restoring = useAction('restorePlan');
+
+  async function runForPlan(action, plan, successMessage, toastOptions) {
+    const { ok, error } = await action.run({ gymId: plan.gymId, planId: plan.id });
+    if (ok) showToast(successMessage, toastOptions);
+    else showToast(translateError(t, error), { tone: 'danger' });
+  }
+
+  function restorePlan(plan) {
+    return runForPlan(restoring, plan, t('plans.restored', { name: plan.name }));
+  }
+
+  function archivePlan(plan) {
+    const action = { label: t('plans.undo'), onPress: () => restorePlan(plan) };
+    return runForPlan(archiving, plan, t('plans.archived', { name: plan.name }), { action });
+  }
+
+  return { archivePlan, restorePlan, isBusy: archiving.isBusy || restoring.isBusy };
+}

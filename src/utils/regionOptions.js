@@ -1,0 +1,47 @@
+// The choices of country, currency and time zone. Hermes has no Intl.DisplayNames, so the names are bundled.
+import { getAllTimezones, getCountry } from 'countries-and-timezones';
+import { countries } from 'countries-list';
+import { currencies } from 'countries-list/currencies';
+import arabicNames from 'i18n-iso-countries/langs/ar.json';
+import germanNames from 'i18n-iso-countries/langs/de.json';
+import spanishNames from 'i18n-iso-countries/langs/es.json';
+import hindiNames from 'i18n-iso-countries/langs/hi.json';
+
+const COUNTRY_TRANSLATIONS = { ar: arabicNames, de: germanNames, es: spanishNames, hi: hindiNames };
+
+function getCountryName(countryCode, language) {
+  // A translation is one name, or a list that starts with the usual one.
+  const [translatedName] = [COUNTRY_TRANSLATIONS[language]?.countries[countryCode]].flat();
+  return translatedName ?? countries[countryCode].name;
+}
+
+export function getCountryCurrency(countryCode) {
+  return countries[countryCode]?.currency[0] ?? null;
+}
+
+export function listCountryOptions(language) {
+  const collator = new Intl.Collator(language);
+  return Object.keys(countries)
+    .map((countryCode) => ({ value: countryCode, label: getCountryName(countryCode, language) }))
+    .sort((first, second) => collator.compare(first.label, second.label));
+}
+
+export function formatCurrencyName(currency) {
+  return `${currency} · ${currencies[currency].native}`;
+}
+
+/** Lists each country's main currency, which leaves out ISO 4217's funds and metals. */
+export function listCurrencyOptions() {
+  const codes = new Set(Object.keys(countries).map(getCountryCurrency).filter(Boolean));
+  return [...codes].sort().map((currency) => {
+    const { name, native } = currencies[currency];
+    return { value: currency, label: formatCurrencyName(currency), hint: name === native ? undefined : name };
+  });
+}
+
+/** Lists every IANA zone, starting with `currentTimeZone` and those of `countryCode`. */
+export function listTimeZoneOptions(countryCode, currentTimeZone) {
+  const countryZones = getCountry(countryCode)?.timezones ?? [];
+  const timeZones = new Set([currentTimeZone, ...countryZones, ...Object.keys(getAllTimezones())]);
+  return [...timeZones].map((timeZone) => ({ value: timeZone, label: timeZone.replaceAll('_', ' ') }));
+}

@@ -1,0 +1,4 @@
+/** Returns `items` without `item` if it is there, and otherwise with it. */
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
