@@ -20,12 +20,13 @@ function getFileReference(db, photoId, size) {
 }
 
 /**
- * Stores an upload and returns `{ id, width, height, thumbhash }`. A private photo is readable by
- * `readerIds` and by the manager of `gymId`. Until attachPhoto() it has no readers and is due for the sweep.
+ * Stores the output of encodePhoto() and returns `{ id, width, height, thumbhash }`. A private photo is
+ * readable by `readerIds` and by the manager of `gymId`. Until attachPhoto() it has no readers and is due for
+ * the sweep.
  */
-export async function storePhoto(context, imageBase64, { readerIds = [], gymId = null, isPublic = false }) {
+export async function storeEncodedPhoto(context, { files, ...description }, access) {
   const { db, now, caller } = context;
-  const { files, ...description } = await encodePhoto(Buffer.from(imageBase64, 'base64'));
+  const { readerIds = [], gymId = null, isPublic = false } = access;
   const photoId = randomBytes(16).toString('hex');
   const batch = db.batch();
   batch.create(getPhotoReference(db, photoId), {
@@ -41,6 +42,11 @@ export async function storePhoto(context, imageBase64, { readerIds = [], gymId =
   }
   await batch.commit();
   return { id: photoId, ...description };
+}
+
+/** Encodes an upload and stores it: see storeEncodedPhoto(). */
+export async function storePhoto(context, imageBase64, access) {
+  return storeEncodedPhoto(context, await encodePhoto(Buffer.from(imageBase64, 'base64')), access);
 }
 
 /** Marks a stored photo as used. Call it in the `transaction` that saves the reference to `photoId`. */
