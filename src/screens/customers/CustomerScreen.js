@@ -1,9 +1,9 @@
 // One customer's record as a page of its own.
 import CustomerRecordPane from '../../components/customers/CustomerRecordPane';
-import { useGoBack } from '../../hooks/useGoBack';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
 
 export default function CustomerScreen({ navigation, route }) {
-  const goBack = useGoBack();
+  const openScreen = useOpenScreen();
   const { customerId } = route.params;
 
   return (
@@ -11,7 +11,7 @@ export default function CustomerScreen({ navigation, route }) {
       key={customerId}
       customerId={customerId}
       onReplace={(keptId) => navigation.setParams({ customerId: keptId })}
-      onLeave={goBack}
+      onLeave={() => openScreen('Customers')}
     />
   );
 }
