@@ -10,7 +10,7 @@ export default function DetailRow({ label, value, tone, isStrong = false, style 
       <Text variant={variant} tone={isStrong ? 'default' : 'secondary'}>
         {label}
       </Text>
-      <Text variant={variant} tone={tone} align="end" isUserText style={{ flexShrink: 0, maxWidth: '65%' }}>
+      <Text variant={variant} tone={tone} align="end" isUserText style={{ flexShrink: 0, maxWidth: '75%' }}>
         {value}
       </Text>
     </Row>

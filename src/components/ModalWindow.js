@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { runAfterModalDismissal } from '../utils/runAfterModalDismissal';
 import DirectionView from './DirectionView';
 
-export default function ModalWindow({ label, onRequestClose, children }) {
+export default function ModalWindow({ label, isCovered = false, onRequestClose, children }) {
   const [isPresented, setIsPresented] = useState(false);
   useEffect(() => runAfterModalDismissal(() => setIsPresented(true)), []);
   if (!isPresented) return null;
@@ -16,6 +16,7 @@ export default function ModalWindow({ label, onRequestClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onRequestClose}
     >
       {/* A modal is a separate native root, which inherits neither gesture handling nor direction. */}

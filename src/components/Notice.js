@@ -29,7 +29,7 @@ export default function Notice({ message, title, tone = 'danger', icon, action, 
         <Text variant="caption" tone={isPlain ? tone : 'default'} style={styles.message}>
           {message}
         </Text>
-        {action && <TextLink {...action} tone={tone} style={styles.link} />}
+        {action && <TextLink {...action} tone={tone === 'neutral' ? 'accent' : tone} style={styles.link} />}
       </Column>
     </Row>
   );

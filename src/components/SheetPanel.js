@@ -1,4 +1,5 @@
 // The visible part of a Sheet: scrim, title bar, body and pinned footer, kept above the keyboard.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -30,6 +31,9 @@ export default function SheetPanel({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const entryStyle = useEntryAnimation(SPACING.xxl);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isOverflowing = contentHeight > viewportHeight + SPACING.md;
   const shapeStyle = isWide ? styles.dialog : { paddingBottom: insets.bottom };
 
   return (
@@ -53,6 +57,8 @@ export default function SheetPanel({
           {isScrollable ? (
             <ScrollView
               alwaysBounceVertical={false}
+              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, style]}
             >
@@ -61,7 +67,7 @@ export default function SheetPanel({
           ) : (
             <View style={[styles.fixedContent, style]}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, isOverflowing && styles.footerOverContent]}>{footer}</View>}
         </Animated.View>
         {/* After the panel in focus order and behind it on screen. The close button is its accessible twin. */}
         <Pressable
@@ -95,5 +101,12 @@ const createStyles = (palette) => ({
   title: { fontSize: 22 },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   fixedContent: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
-  footer: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    paddingTop: SPACING.gap,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  footerOverContent: { borderColor: palette.divider },
 });
