@@ -5,6 +5,8 @@ import { useFormat } from './useFormat';
 import { useToday } from './useNow';
 import { useOwnerGym } from './useOwnerGym';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Returns the formatters that describe a customer of the owner's gym, in the gym's zone and currency. */
 export function useCustomerText() {
   const { t } = useTranslation();
@@ -15,11 +17,13 @@ export function useCustomerText() {
   const formatAmount = (amountMinor) => formatMoney(amountMinor, currency, { trimZeros: true });
 
   function formatShortDate(date) {
-    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium');
+    const style = date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium';
+    return formatDate(date, style).replaceAll(' ', NO_BREAK_SPACE);
   }
 
   function formatContact({ phone, email }) {
-    return phone ? formatPhone(phone, countryCode) : email;
+    // The isolate marks keep a number's groups in order inside right-to-left text.
+    return phone ? `\u2066${formatPhone(phone, countryCode)}\u2069` : email;
   }
 
   function formatLastVisit({ lastVisitAt }) {

@@ -44,7 +44,7 @@ export default [
     await page.context().setOffline(true);
     await clickButton(page, /^Owing/);
   }),
-  defineListStop('sort', (page) => clickButton(page, 'Sort by')),
+  defineListStop('sort', (page) => clickButton(page, 'Sort and filter')),
   defineListStop('menu', (page) => clickButton(page, 'Customer tools')),
   defineListStop('selection', startSelection),
   defineListStop('tags', async (page) => {

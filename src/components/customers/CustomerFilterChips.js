@@ -2,20 +2,25 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '..';
 import { CUSTOMER_FILTERS } from '../../../functions/domain/customers/listOptions';
-import { useCustomerCounts } from '../../hooks/useCustomerCounts';
 import { useFormat } from '../../hooks/useFormat';
 
-export default function CustomerFilterChips({ filter: selectedFilter, tag: selectedTag, onChange }) {
+export default function CustomerFilterChips({
+  filter: selectedFilter,
+  tag: selectedTag,
+  filterCounts,
+  tagCounts,
+  isWrapping,
+  onChange,
+}) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { filterCounts, tagCounts } = useCustomerCounts();
 
   function formatLabel(label, count) {
     return count === undefined ? label : t('customers.chip', { label, number: formatNumber(count) });
   }
 
   return (
-    <ChipRow>
+    <ChipRow isWrapping={isWrapping}>
       {CUSTOMER_FILTERS.map((filter) => (
         <Chip
           key={filter}

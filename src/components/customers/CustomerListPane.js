@@ -1,10 +1,8 @@
 // The customer list with its search, filters, sort order, menu and bulk tagging.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Column, IconButton, PagedList, Row, Screen, SearchField } from '..';
+import { Button, IconButton, PagedList, Screen } from '..';
 import { EXPIRING_WITHIN_DAYS } from '../../../functions/domain/memberships/standing';
-import { SPACING } from '../../constants/theme';
 import { useCustomerSearch } from '../../hooks/useCustomerSearch';
 import { useCustomerSelection } from '../../hooks/useCustomerSelection';
 import { useLiveList } from '../../hooks/useLiveQuery';
@@ -12,10 +10,9 @@ import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { getCustomerListQuery } from '../../services/backend/customers';
 import AddCustomerFlow from './AddCustomerFlow';
-import CustomerFilterChips from './CustomerFilterChips';
+import CustomerListControls from './CustomerListControls';
 import CustomerListMenu from './CustomerListMenu';
 import CustomerRow from './CustomerRow';
-import CustomerSortButton from './CustomerSortButton';
 import SelectableCustomerRow from './SelectableCustomerRow';
 import TagSheet from './TagSheet';
 
@@ -30,6 +27,7 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
 
   const sort = chosenSort ?? (filter === 'expiring' || filter === 'expired' ? 'endDate' : 'name');
   const isSearching = searchText.trim() !== '';
+  const isFiltered = !isSearching && (Boolean(tag) || filter !== 'all');
   const filteredList = useLiveList(getCustomerListQuery(gym.id, { filter, tag, sort }));
   const searchResults = useCustomerSearch(searchText);
   const list = isSearching ? searchResults : filteredList;
@@ -48,7 +46,7 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
         message: t('customers.empty.searchMessage'),
       };
     }
-    if (tag || filter !== 'all') {
+    if (isFiltered) {
       return {
         icon: 'checkmark-done',
         title: t('customers.empty.filterTitle'),
@@ -87,7 +85,10 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
   }
 
   const browsingFrame = {
-    title: t('common.tabs.Customers'),
+    // The selected chip may be scrolled out of view.
+    title: isFiltered
+      ? t('customers.filteredTitle', { filter: tag ?? t(`customers.standings.${filter}`) })
+      : t('common.tabs.Customers'),
     headerStart: (
       <CustomerListMenu filter={filter} tag={tag} onTagSeveral={() => selection.selectCustomers([])} />
     ),
@@ -126,23 +127,16 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
 
   return (
     <Screen isScrollable={false} {...(selection.isActive ? selectingFrame : browsingFrame)}>
-      <Column gap="sm" style={styles.controls}>
-        <Row>
-          <SearchField
-            label={t('customers.search')}
-            value={searchText}
-            onChange={setSearchText}
-            style={styles.search}
-          />
-          {!isSearching && <CustomerSortButton sort={sort} onChange={setChosenSort} />}
-        </Row>
-        {/* A search looks at everyone, so no chip is selected during one. */}
-        <CustomerFilterChips
-          filter={isSearching || tag ? null : filter}
-          tag={isSearching ? null : tag}
-          onChange={changeFilter}
-        />
-      </Column>
+      {/* A search looks at everyone, so no chip is selected during one. */}
+      <CustomerListControls
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
+        filter={isSearching || tag ? null : filter}
+        tag={isSearching ? null : tag}
+        onFilterChange={changeFilter}
+        sort={sort}
+        onSortChange={setChosenSort}
+      />
       <PagedList
         key={isSearching ? 'search' : `${filter}:${tag}:${sort}`}
         isGrouped
@@ -162,8 +156,3 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.md },
-  search: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 // A record's History, Visits and Details as one scrolling list, below `children`.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, PagedList, SegmentedControl } from '..';
+import { Chip, ChipRow, PagedList, SegmentedControl } from '..';
 import { useLiveList } from '../../hooks/useLiveQuery';
 import { getCustomerEventsQuery } from '../../services/backend/customers';
 import CustomerDetails from './CustomerDetails';
@@ -12,7 +12,8 @@ const NO_ROWS = { status: 'empty', data: [] };
 
 export default function CustomerSections({ customer, sections, onEdit, children }) {
   const { t } = useTranslation();
-  const events = useLiveList(getCustomerEventsQuery(customer));
+  const [hidesCheckIns, setHidesCheckIns] = useState(false);
+  const events = useLiveList(getCustomerEventsQuery(customer, { hidesCheckIns }));
   const [section, setSection] = useState('history');
   const [isAddingNote, setIsAddingNote] = useState(false);
   const options = sections.map((value) => ({ value, label: t(`customers.record.${value}`) }));
@@ -27,13 +28,17 @@ export default function CustomerSections({ customer, sections, onEdit, children 
         onChange={setSection}
       />
       {section === 'history' && (
-        <Button
-          variant="grey"
-          size="small"
-          icon="add"
-          label={t('customers.note.add')}
-          onPress={() => setIsAddingNote(true)}
-        />
+        <ChipRow isWrapping>
+          <Chip icon="add" label={t('customers.note.add')} onPress={() => setIsAddingNote(true)} />
+          {customer.visitCount > 0 && (
+            <Chip
+              icon="eye-off-outline"
+              label={t('customers.history.hideCheckIns')}
+              isSelected={hidesCheckIns}
+              onPress={() => setHidesCheckIns(!hidesCheckIns)}
+            />
+          )}
+        </ChipRow>
       )}
       {section === 'details' && <CustomerDetails customer={customer} onEdit={onEdit} />}
     </>

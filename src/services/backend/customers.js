@@ -90,10 +90,11 @@ export function getTagCountsQuery(gymId) {
   };
 }
 
-export function getCustomerEventsQuery(customer) {
+export function getCustomerEventsQuery(customer, { hidesCheckIns = false } = {}) {
+  const constraints = hidesCheckIns ? [where('type', '!=', 'checked_in')] : [];
   return {
-    key: ['customerEvents', customer.id],
-    build: (db) => buildHistoryQuery(db, 'customerEvents', customer),
+    key: ['customerEvents', customer.id, hidesCheckIns],
+    build: (db) => query(buildHistoryQuery(db, 'customerEvents', customer), ...constraints),
   };
 }
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
 import { getDuplicateKeys, listQueryKeys } from '../../../functions/domain/customers/search.js';
 import {
+  getCustomerEventsQuery,
   getCustomerListQuery,
   getCustomerSearchQuery,
   getDuplicatesQuery,
@@ -96,6 +97,15 @@ describe('the customer list on 1 March', () => {
   it('names the customer who changed last', async () => {
     const [firstName] = await gym.listNames(getLastModifiedCustomerQuery(gym.gymId));
     assert.equal(firstName, 'José Márquez');
+  });
+
+  it('lists a history without its check-ins', async () => {
+    const { build } = getCustomerEventsQuery(await server.read('customers', joseId), { hidesCheckIns: true });
+    const events = await gym.backend.fetchDocuments(build(gym.backend.db));
+    assert.deepEqual(
+      events.map(({ type }) => type),
+      ['sold', 'created'],
+    );
   });
 
   it('counts only the visits from the start instant on', async () => {
