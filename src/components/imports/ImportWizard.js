@@ -7,7 +7,6 @@ import ConfirmStep from './ConfirmStep';
 import ReviewStep from './ReviewStep';
 
 export default function ImportWizard({ source, onCancel, onStarted }) {
-  const { t } = useTranslation();
   const draft = useImportDraft(source.sheets);
   const [isConfirming, setIsConfirming] = useState(false);
   const confirmDiscard = useConfirmDiscard();
