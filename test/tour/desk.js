@@ -1,0 +1,68 @@
+const CAMERA_ALLOWED = { permissions: ['camera'] };
+
+function getRecordPath(customerKey) {
+  return ({ demo }) => `/customers/${demo.customers[customerKey].customerId}`;
+}
+
+/** Returns an `open` step that checks the demo customer in by name, after undoing their visits of today. */
+function checkInByName(customerKey) {
+  return async (page, { server, demo }) => {
+    const { name } = await server.read('customers', demo.customers[customerKey].customerId);
+    const result = page.getByRole('group', { name: 'Check-in result' });
+
+    async function selectCustomer() {
+      await page.getByPlaceholder('Check in by name').fill(name);
+      await page.getByText('Choose a person to check them in.').waitFor();
+      await page.getByRole('button', { name }).first().click();
+      await result.waitFor();
+    }
+
+    await selectCustomer();
+    if (!(await result.getByText('Already checked in').isVisible())) return;
+    await result.getByRole('button', { name: 'Undo check-in' }).click();
+    await result.waitFor({ state: 'hidden' });
+    await selectCustomer();
+  };
+}
+
+async function openDetailsAction(page, name) {
+  await page.getByRole('radio', { name: 'Details' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+export default [
+  { name: 'today', user: 'owner', path: '/operations' },
+  {
+    name: 'admitted',
+    user: 'owner',
+    path: '/scan',
+    contextOptions: CAMERA_ALLOWED,
+    open: checkInByName('owing'),
+  },
+  { name: 'refused', user: 'owner', path: '/operations', open: checkInByName('expired') },
+  {
+    name: 'search',
+    user: 'owner',
+    path: '/operations',
+    open: (page) => page.getByPlaceholder('Check in by name').fill('ma'),
+  },
+  {
+    name: 'camera-denied',
+    user: 'owner',
+    path: '/scan',
+    contextOptions: { permissions: [] },
+    open: (page) => page.getByRole('button', { name: 'Enable camera in settings' }).click(),
+  },
+  {
+    name: 'visits',
+    user: 'owner',
+    path: getRecordPath('member'),
+    open: (page) => page.getByRole('radio', { name: 'Visits' }).click(),
+  },
+  {
+    name: 'claim-code',
+    user: 'owner',
+    path: getRecordPath('pack'),
+    open: (page) => openDetailsAction(page, 'Give a claim code'),
+  },
+];
