@@ -1,4 +1,5 @@
 // `npm run stack`: keeps emulators running for the tests, benchmark and tour to reuse. `--stop` ends them.
+import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { findSharedStack, SERVER_SOURCES, SHARED_STACK_PATH, shareStack } from './stack/acquireStack.js';
@@ -19,9 +20,9 @@ runCommand(async () => {
   const stack = await createStackConfig();
   const sourceHash = hashFiles(SERVER_SOURCES);
   setCurrentStack(stack);
-  const { exitCodePromise } = await startEmulators(stack, { withFunctions: true });
+  await startEmulators(stack, { withFunctions: true });
   shareStack(stack, process.pid, sourceHash);
   addCleanup(() => rmSync(SHARED_STACK_PATH, { force: true }));
   console.log(`The test stack is ready. Its log is ${getLogPath(stack)}`);
-  return exitCodePromise;
+  await once(process, 'SIGTERM');
 });

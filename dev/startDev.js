@@ -48,7 +48,7 @@ runCommand(async () => {
   setCurrentStack(stack);
 
   console.log('Starting the Firebase emulators');
-  const emulators = await startEmulators(stack, { withFunctions: true });
+  await startEmulators(stack, { withFunctions: true });
   const server = await startDevServer(stack, { onMessage: printMessage });
 
   if (flags.reset || !hasSnapshot(DATA_DIRECTORY)) {
@@ -73,11 +73,8 @@ runCommand(async () => {
 
   Ctrl-C saves the data and stops everything.
 `);
-  const expoExitCodePromise = runExpo(
-    ['start', 'dev', flags.lan ? '--lan' : '--localhost', '--port', flags.port],
-    {
-      env: { EXPO_PUBLIC_DEV_SERVER_URL: stack.devServerUrl, REACT_NATIVE_PACKAGER_HOSTNAME: appHost },
-    },
-  );
-  return Promise.race([expoExitCodePromise, emulators.exitCodePromise]);
+  return runExpo(['start', flags.lan ? '--lan' : '--localhost', '--port', flags.port], {
+    cwd: resolveFromRoot('dev'),
+    env: { EXPO_PUBLIC_DEV_SERVER_URL: stack.devServerUrl, REACT_NATIVE_PACKAGER_HOSTNAME: appHost },
+  });
 });

@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import { reloadFunctions, startEmulators } from './emulators.js';
 import { hashFiles, readJsonFile } from './files.js';
 import { resolveFromRoot } from './paths.js';
+import { isProcessRunning } from './processes.js';
 import { createStackConfig, setCurrentStack } from './stackConfig.js';
 
 export const SHARED_STACK_PATH = resolveFromRoot('.cache/stack.json');
@@ -12,14 +13,6 @@ export const SERVER_SOURCES = ['functions', 'dev/ports', 'dev/stack'];
 export function shareStack(stack, pid, sourceHash) {
   mkdirSync(dirname(SHARED_STACK_PATH), { recursive: true });
   writeFileSync(SHARED_STACK_PATH, JSON.stringify({ stack, pid, sourceHash }));
-}
-
-function isProcessRunning(pid) {
-  try {
-    return process.kill(pid, 0);
-  } catch {
-    return false;
-  }
 }
 
 export function findSharedStack() {

@@ -2,12 +2,14 @@
 import { mkdirSync, openSync, readFileSync, utimesSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { requestJson } from './emulatorApi.js';
 import { resolveFromRoot } from './paths.js';
-import { findExecutable, runProcess, SetupError } from './processes.js';
+import { exitWithError, findExecutable, isProcessRunning, runProcess, SetupError } from './processes.js';
 import { LOOPBACK_HOST, PROJECT_ID } from './stackConfig.js';
 
 const STARTUP_TIMEOUT_SECONDS = 240;
 const POLL_INTERVAL_MS = 100;
+const LOG_TAIL_LENGTH = 2000;
 const READY_MESSAGE = 'All emulators ready';
 const FUNCTIONS_LOADED_MESSAGE = 'Loaded functions definitions';
 const FUNCTIONS_FAILED_MESSAGE = 'Failed to load function definition';
@@ -43,6 +45,7 @@ function writeCliConfig({ directory, ports, listenHost }) {
       eventarc: { host: LOOPBACK_HOST, port: ports.eventarc },
       tasks: { host: LOOPBACK_HOST, port: ports.tasks },
       hub: { host: LOOPBACK_HOST, port: ports.hub },
+      logging: { host: LOOPBACK_HOST, port: ports.logging },
       ui: { enabled: false },
       singleProjectMode: false,
     },
@@ -64,7 +67,7 @@ function getCliArguments(stack, withFunctions) {
   return canInspect ? [...cliArguments, '--inspect-functions', stack.ports.inspector] : cliArguments;
 }
 
-/** Starts the Auth and Firestore emulators, and Functions if `withFunctions`. They stop at cleanup. */
+/** Starts the Auth and Firestore emulators, and Functions if `withFunctions`. They run until cleanup. */
 export async function startEmulators(stack, { withFunctions }) {
   findExecutable(['java'], 'Java was not found on PATH. The Firestore emulator needs Java 17 or newer.');
   const cliPath = findExecutable(
@@ -93,7 +96,15 @@ export async function startEmulators(stack, { withFunctions }) {
     hasExited = true;
   });
   await waitForLogMessage(stack, READY_MESSAGE, { hasExited: () => hasExited });
-  return { exitCodePromise };
+
+  const { firestore } = await requestJson('hub', 'GET', '/emulators');
+  exitCodePromise.then(() => {
+    // The Java process is detached from the CLI and would outlive a crash of it.
+    if (isProcessRunning(firestore.pid)) process.kill(firestore.pid);
+    exitWithError(
+      new SetupError(`The Firebase emulators stopped:\n${readLog(stack).slice(-LOG_TAIL_LENGTH)}`),
+    );
+  });
 }
 
 /** Reloads the server code. The emulator watches only dev/functions, so this touches that entry file. */

@@ -37,7 +37,8 @@ export async function buildWebApp() {
 
   console.error('Exporting the web app');
   rmSync(hashPath, { force: true });
-  const exitCode = await runExpo(['export', '--platform', 'web', 'dev'], {
+  const exitCode = await runExpo(['export', '--platform', 'web'], {
+    cwd: resolveFromRoot('dev'),
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   if (exitCode !== 0) throw new SetupError(`expo export failed with exit code ${exitCode}.`);

@@ -28,17 +28,27 @@ function exitOnce(exitCode) {
   exitPromise ??= cleanUpAndExit(exitCode);
 }
 
+/** Reports `error` and exits after the cleanups. It has no effect once the process is exiting. */
+export function exitWithError(error) {
+  if (!exitPromise) console.error(error instanceof SetupError ? error.message : error);
+  exitOnce(1);
+}
+
+export function isProcessRunning(pid) {
+  try {
+    return process.kill(pid, 0);
+  } catch {
+    return false;
+  }
+}
+
 /** Runs `main`, which may return an exit code, then the cleanups. A signal or crash also runs them. */
 export function runCommand(main) {
-  function handleError(error) {
-    if (!exitPromise) console.error(error instanceof SetupError ? error.message : error);
-    exitOnce(1);
-  }
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => exitOnce(128 + constants.signals[signal]));
   }
-  process.on('uncaughtException', handleError);
-  main().then((exitCode) => exitOnce(exitCode ?? 0), handleError);
+  process.on('uncaughtException', exitWithError);
+  main().then((exitCode) => exitOnce(exitCode ?? 0), exitWithError);
 }
 
 /** Spawns a child that is terminated at cleanup. Resolves to its exit code. */

@@ -18,6 +18,7 @@ const PORT_NAMES = [
   'eventarc',
   'tasks',
   'hub',
+  'logging',
   'devServer',
   'smtp',
 ];

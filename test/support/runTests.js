@@ -7,6 +7,8 @@ import { runCommand, runPackageScript, runProcess, SetupError } from '../../dev/
 import { findChromium } from './browser/chromium.js';
 import { INDEX_USAGE_DIRECTORY } from './indexUsage.js';
 
+const FILE_TIMEOUT_MS = 300_000;
+
 /** `runnerArguments` are files or directories to run instead of `defaultDirectory`, and node:test flags. */
 function runNodeTests(defaultDirectory, runnerArguments) {
   const flags = runnerArguments.filter((argument) => argument.startsWith('-'));
@@ -17,7 +19,12 @@ function runNodeTests(defaultDirectory, runnerArguments) {
     .flatMap(listFiles)
     .filter((path) => path.endsWith('.test.js'));
   if (files.length === 0) throw new SetupError('No *.test.js files were found.');
-  const defaultFlags = ['--test', '--test-reporter=spec', '--test-concurrency=2'];
+  const defaultFlags = [
+    '--test',
+    '--test-reporter=spec',
+    '--test-concurrency=2',
+    `--test-timeout=${FILE_TIMEOUT_MS}`,
+  ];
   return runProcess(process.execPath, [...defaultFlags, ...flags, ...files]);
 }
 
