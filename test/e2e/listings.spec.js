@@ -165,6 +165,7 @@ test('the hours editor saves split, overnight and special hours', async ({ serve
 
   await getRow(page, 'Friday').click();
   await getButton(sheet, 'Add more hours').click();
+  await sheet.getByLabel('Closes').first().fill('19:00');
   await sheet.getByLabel('Opens').last().fill('18:00');
   await sheet.getByLabel('Closes').last().fill('02:00');
   await getButton(sheet, 'Done').click();
@@ -188,6 +189,22 @@ test('the hours editor saves split, overnight and special hours', async ({ serve
     { open: '18:00', close: '02:00' },
   ]);
   expect(specialHours).toMatchObject([{ date: '2027-12-25', closed: true }]);
+});
+
+test('an interrupted save keeps the edit and says that it is not live', async ({ server, openApp }) => {
+  const { owner, gymId } = await server.createGym();
+  const page = await openApp(owner, '/my-gym/edit/location');
+  await page.getByRole('group', { name: 'Map' }).click({ position: { x: 60, y: 40 } });
+
+  await page.route('**/applyListing', (route) => route.abort());
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+  await page.unroute('**/applyListing');
+  await page.goto('/my-gym');
+  await getButton(page, 'Update my listing').click();
+
+  await expect(page.getByText("An edit isn't on your listing yet")).toBeHidden();
+  expect((await server.read('gyms', gymId)).lat).toBeGreaterThan(DEFAULT_GYM.lat);
 });
 
 test('an owner adds, reorders, archives and restores plans', async ({ server, openApp }) => {

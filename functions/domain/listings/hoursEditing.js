@@ -1,11 +1,12 @@
 // The edits that the hours editor makes to `hours` and `specialHours` rows. No ranges means closed.
 import { addDays, countDaysBetween } from '../calendar.js';
-import { formatMinutes, getInterval, listOpenRanges } from '../hours.js';
+import { formatMinutes, getInterval, listOpenRanges, MINUTES_PER_DAY } from '../hours.js';
 
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 export const ALL_DAY_RANGE = { open: '00:00', close: '00:00' };
 export const DEFAULT_RANGE = { open: '06:00', close: '22:00' };
 
+const MORNING_RANGE = { open: '09:00', close: '11:00' };
 const BREAK_MINUTES = 60;
 const ADDED_RANGE_MINUTES = 120;
 
@@ -25,9 +26,21 @@ export function setDayRanges(hours, days, ranges) {
   );
 }
 
-export function suggestNextRange(ranges) {
-  const start = getInterval(ranges.at(-1)).end + BREAK_MINUTES;
-  return { open: formatMinutes(start), close: formatMinutes(start + ADDED_RANGE_MINUTES) };
+function buildRange(start, end) {
+  return { open: formatMinutes(start), close: formatMinutes(end) };
+}
+
+/** Adds a range after the last one. If that would open on the next day, it splits the last one with a break. */
+export function addRange(ranges) {
+  const { start, end } = getInterval(ranges.at(-1));
+  const nextStart = end + BREAK_MINUTES;
+  if (nextStart < MINUTES_PER_DAY) return [...ranges, buildRange(nextStart, nextStart + ADDED_RANGE_MINUTES)];
+
+  const middle = (start + Math.min(end, MINUTES_PER_DAY)) / 2;
+  const breakEnd = middle - (middle % BREAK_MINUTES);
+  const breakStart = breakEnd - BREAK_MINUTES;
+  if (breakStart <= start) return [...ranges, { ...MORNING_RANGE }];
+  return [...ranges.slice(0, -1), buildRange(start, breakStart), buildRange(breakEnd, end)];
 }
 
 /** Groups consecutive dates with equal hours and label as `{ startDate, endDate, label, ranges }`. */

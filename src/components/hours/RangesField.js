@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Notice, Row, SegmentedControl, TextLink, TimeField } from '..';
 import { getInterval, MINUTES_PER_DAY } from '../../../functions/domain/hours';
-import {
-  ALL_DAY_RANGE,
-  DEFAULT_RANGE,
-  suggestNextRange,
-} from '../../../functions/domain/listings/hoursEditing';
+import { ALL_DAY_RANGE, DEFAULT_RANGE, addRange } from '../../../functions/domain/listings/hoursEditing';
 import { MAX_RANGES_PER_DAY } from '../../../functions/domain/listings/hoursSchema';
 
 const MODES = ['timed', 'allDay', 'closed'];
@@ -97,7 +93,7 @@ export default function RangesField({ value: ranges, onChange, error }) {
         <TextLink
           icon="add"
           label={t('listings.hours.addRange')}
-          onPress={() => changeRanges([...timedRanges, suggestNextRange(timedRanges)])}
+          onPress={() => changeRanges(addRange(timedRanges))}
           style={styles.addLink}
         />
       )}

@@ -42,7 +42,7 @@ export default function WeeklyHoursField({ value: hours, onChange, error }) {
         {Object.entries(DAY_GROUPS).map(([groupId, days]) => (
           <Chip
             key={groupId}
-            icon="pencil-outline"
+            icon="create-outline"
             label={t(`listings.hours.groups.${groupId}`)}
             onPress={() => setEditedDays(days)}
           />

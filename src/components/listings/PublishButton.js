@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, showToast } from '..';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useShareGym } from '../../hooks/useShareGym';
 import { playSuccessHaptic } from '../../services/device/haptics';
 import ChecklistSheet from './ChecklistSheet';
 
@@ -16,6 +17,7 @@ const SECTION_BY_REQUIREMENT = {
 export default function PublishButton({ gym, onOpenSection }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const shareGym = useShareGym();
   const action = useAction('publishGym');
   const missingItems = action.error?.details.missing?.map((reason) => ({
     title: t(`errors.${reason}`),
@@ -26,7 +28,9 @@ export default function PublishButton({ gym, onOpenSection }) {
     const { ok } = await action.run({ gymId: gym.id });
     if (!ok) return;
     playSuccessHaptic();
-    showToast(t('listings.publish.done'));
+    showToast(t('listings.publish.done'), {
+      action: { label: t('common.share'), onPress: () => shareGym(gym) },
+    });
   }
 
   return (

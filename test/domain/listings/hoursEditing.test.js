@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  addRange,
   getDayRanges,
   listSpecialPeriods,
   removePastSpecialHours,
   setDayRanges,
   setSpecialPeriod,
 } from '../../../functions/domain/listings/hoursEditing.js';
-import { findRangesProblem } from '../../../functions/domain/listings/hoursSchema.js';
+import {
+  createSpecialPeriodSchema,
+  findRangesProblem,
+} from '../../../functions/domain/listings/hoursSchema.js';
 
 const MORNING = { open: '07:30', close: '12:00' };
 const EVENING = { open: '17:00', close: '01:00' };
@@ -26,6 +30,30 @@ test('setDayRanges keeps the other days', () => {
     [{ day: 1, ...MORNING, closed: false }],
   );
 });
+
+test('addRange opens an hour after the last range', () => {
+  assert.deepEqual(addRange([MORNING]), [MORNING, { open: '13:00', close: '15:00' }]);
+});
+
+test('addRange splits a range that lasts until late instead of wrapping past midnight', () => {
+  assert.deepEqual(addRange([{ open: '05:00', close: '23:00' }]), [
+    { open: '05:00', close: '13:00' },
+    { open: '14:00', close: '23:00' },
+  ]);
+});
+
+const INVALID_PERIODS = {
+  invalid_date: { startDate: null },
+  special_hours_reversed: { endDate: '2027-12-23' },
+  special_hours_past: { startDate: '2027-02-28', endDate: null },
+  special_hours_too_long: { endDate: '2028-12-24' },
+};
+for (const [reason, changes] of Object.entries(INVALID_PERIODS)) {
+  test(`a special period with ${JSON.stringify(changes)} is refused as ${reason}`, () => {
+    const result = createSpecialPeriodSchema('2027-03-01').safeParse({ ...CLOSURE, ...changes });
+    assert.equal(result.error.issues[0].message, reason);
+  });
+}
 
 test('a special period is listed as it was set', () => {
   assert.deepEqual(listSpecialPeriods(setSpecialPeriod([], CLOSURE)), [CLOSURE]);
