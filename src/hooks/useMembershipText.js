@@ -7,14 +7,16 @@ import { useOwnerGym } from './useOwnerGym';
 export function useMembershipText() {
   const { t } = useTranslation();
   const { currency } = useOwnerGym();
-  const { formatMoney } = useFormat();
+  const { formatDate, formatMoney } = useFormat();
   const { today, formatAmount, formatShortDate } = useCustomerText();
 
   const formatExactAmount = (amountMinor) => formatMoney(amountMinor, currency);
 
   function formatRange({ startDate, endDate }) {
     if (startDate === endDate) return formatShortDate(startDate);
-    return t('memberships.dateRange', { start: formatShortDate(startDate), end: formatShortDate(endDate) });
+    const isWithinOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+    const formatBound = isWithinOneYear ? formatShortDate : formatDate;
+    return t('memberships.dateRange', { start: formatBound(startDate), end: formatBound(endDate) });
   }
 
   /** `change` is one of the changes that previewRule() returns. */

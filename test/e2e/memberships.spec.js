@@ -85,7 +85,7 @@ test('an owner changes a plan with credit, then voids the change', async ({ serv
   await getButton(page, 'Change plan now').click();
 
   await openMenuItem(page, 'Annual', 'Void sale');
-  await expect(page.getByText('The earlier Monthly continues until 14 Mar.')).toBeVisible();
+  await expect(page.getByText('The earlier plan (Monthly) continues until 14 Mar.')).toBeVisible();
   await getButton(page, 'Void sale').click();
   await expect(page.getByRole('group', { name: 'Monthly' })).toContainText('15 Feb – 14 Mar');
 });
@@ -112,6 +112,42 @@ test('a sale whose reply is lost is recorded once when it is sent again', async 
 
   await expect(page.getByText('Sale recorded')).toBeVisible();
   expect(await server.list('transactions')).toHaveLength(2);
+});
+
+test('an owner extends everyone after a closure', async ({ server, openApp }) => {
+  const { gym, sale } = await createMarchCustomer(server);
+  const page = await openApp(gym.owner, '/customers');
+
+  await getButton(page, 'Customer tools').click();
+  await getButton(page, 'Extend everyone after a closure').click();
+  await page.getByLabel('First closed day').fill('2027-03-20');
+  await page.getByLabel('Last closed day').fill('2027-03-22');
+  await getButton(page, 'Extend everyone').click();
+  await getButton(page, 'Extend').click();
+
+  await expect(page.getByText('1 customer extended')).toBeVisible();
+  expect(await server.read('memberships', sale.membershipId)).toMatchObject({ endDate: '2027-04-03' });
+});
+
+test('a refund is disabled offline and keeps its amount until the connection returns', async ({
+  server,
+  openApp,
+}) => {
+  const { gym, sale } = await createMarchCustomer(server);
+  const page = await openApp(gym.owner, `/transactions/${sale.transactionId}`);
+  const sheet = page.getByRole('dialog', { name: 'Refund payment' });
+  await getButton(page, 'Refund').click();
+  await sheet.getByLabel('Amount to refund').fill('20');
+  await expect(sheet).toContainText('Your takings go down by $20.00.');
+
+  await page.context().setOffline(true);
+  await expect(sheet).toContainText("You're offline");
+  await expect(getButton(sheet, 'Refund')).toBeDisabled();
+  await page.context().setOffline(false);
+  await getButton(sheet, 'Refund').click();
+
+  await expect(page.getByText('Payment refunded')).toBeVisible();
+  expect(await server.read('transactions', sale.transactionId)).toMatchObject({ refundedMinor: 2000 });
 });
 
 test('a receipt prints and downloads with the name as typed', async ({ server, openApp }) => {

@@ -39,6 +39,15 @@ export default [
   createRecordStop('take-payment', 'owing', 'Take payment'),
   createRecordStop('write-off', 'owing', 'Write off'),
   createStop('refund', getPaymentPath('transactions', 'owing'), ['Refund']),
+  {
+    name: 'refund-offline',
+    user: 'owner',
+    path: getPaymentPath('transactions', 'owing'),
+    async open(page) {
+      await pressButtons(page, ['Refund']);
+      await page.context().setOffline(true);
+    },
+  },
   createStop('void', getPaymentPath('transactions', 'owing'), ['Void']),
   createStop('closure', '/customers', ['Customer tools', 'Extend everyone after a closure']),
 ];

@@ -5,7 +5,7 @@ import { addEvent, getMembership } from './account.js';
 import { assertDateInRange, assertValidPause } from './limits.js';
 import { findOpenFreeze, getVisitsLeft, isCharged, isOpen } from './membershipState.js';
 import { getAdjustableMembership, rescheduleWithFollowers } from './queue.js';
-import { containsDate, countUsableDays, hasOverlap, sortByField } from './schedule.js';
+import { addRange, containsDate, countUsableDays, hasOverlap, sortByField } from './schedule.js';
 
 function adjustMembership(account, membership, { changes, type, details, note }, ruleContext) {
   const adjusted = rescheduleWithFollowers(account, membership.id, changes, ruleContext);
@@ -24,7 +24,7 @@ export function freezeMembership(account, { membershipId, startDate, endDate, no
   assertValidPause(freeze);
   assertReason(containsDate(membership, startDate), 'freeze_outside_term');
   assertReason(!membership.freezes.some((other) => hasOverlap(other, freeze)), 'freeze_overlaps');
-  const changes = { freezes: [...membership.freezes, freeze] };
+  const changes = { freezes: addRange(membership.freezes, freeze) };
   return adjustMembership(
     account,
     membership,

@@ -2,16 +2,16 @@
 import { getWallClock, MINUTE_MS } from '../calendar.js';
 import { assertReason } from '../ReasonError.js';
 import { addEvent, getMembership, getVisit, updateCustomer, updateMembership } from './account.js';
-import { getVisitsLeft } from './membershipState.js';
+import { findFreeze, getVisitsLeft } from './membershipState.js';
 import { containsDate } from './schedule.js';
-import { getFrozenUntil, selectTerms } from './standing.js';
+import { selectTerms } from './standing.js';
 import { findLastTerm } from './summary.js';
 
 export const CHECK_IN_INTERVAL_MS = 60 * MINUTE_MS;
 
 function explainMissingCover(terms, today) {
   const { frozenTerm, nextTerm } = selectTerms(terms, today);
-  if (frozenTerm) return { cause: 'frozen', term: frozenTerm, date: getFrozenUntil(frozenTerm, today) };
+  if (frozenTerm) return { cause: 'frozen', term: frozenTerm, date: findFreeze(frozenTerm, today).endDate };
   if (nextTerm) return { cause: 'not_started', term: nextTerm, date: nextTerm.startDate };
   const term = findLastTerm(terms);
   if (!term) return { cause: 'no_plan', term: null, date: null };

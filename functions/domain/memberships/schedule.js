@@ -19,6 +19,14 @@ export function sortByField(items, field) {
   return [...items].sort((first, second) => (first[field] > second[field]) - (first[field] < second[field]));
 }
 
+/** Adds `range` to `ranges`, which it does not overlap, joining it with any that adjoin it. */
+export function addRange(ranges, range) {
+  const previous = ranges.find(({ endDate }) => addDays(endDate, 1) === range.startDate);
+  const next = ranges.find(({ startDate }) => addDays(range.endDate, 1) === startDate);
+  const joined = { startDate: (previous ?? range).startDate, endDate: (next ?? range).endDate };
+  return [...ranges.filter((other) => other !== previous && other !== next), joined];
+}
+
 /** Returns the membership's freezes and closures from its start on, as disjoint ranges in order. */
 function listPauses({ startDate, freezes, closures }) {
   const pauses = [];

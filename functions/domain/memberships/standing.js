@@ -20,13 +20,6 @@ export function selectTerms(terms, date) {
   };
 }
 
-/** Returns the last day of the freeze that holds `date`, following freezes that adjoin it. */
-export function getFrozenUntil(term, date) {
-  const { endDate } = findFreeze(term, date);
-  const nextDate = addDays(endDate, 1);
-  return findFreeze(term, nextDate) ? getFrozenUntil(term, nextDate) : endDate;
-}
-
 /** Returns the first day of the unbroken cover that leads up to `startDate`. */
 function getCoverStartDate(terms, startDate) {
   const previousDate = addDays(startDate, -1);
@@ -98,7 +91,7 @@ export function deriveStanding(customer, ruleContext) {
     filters: listFilters(customer, states),
     planName: shownTerm?.planName ?? null,
     visitsLeft: shownTerm?.visitsLeft ?? null,
-    frozenUntil: conditions.frozen ? getFrozenUntil(frozenTerm, today) : null,
+    frozenUntil: conditions.frozen ? findFreeze(frozenTerm, today).endDate : null,
     nextStartDate: nextTerm?.startDate ?? null,
     lastCoveredDate: lastTerm?.lastCoveredDate ?? null,
     endSortKey: getEndSortKey(lastTerm?.lastCoveredDate, today),

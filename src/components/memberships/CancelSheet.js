@@ -1,6 +1,6 @@
 // Cancels a membership now or at a date, and asks what happens to any amount still owed.
 import { useTranslation } from 'react-i18next';
-import { DateField, FormField, SegmentedControl, SwitchRow, Text } from '..';
+import { DateField, FormField, RowGroup, SegmentedControl, SwitchRow, Text } from '..';
 import { getLatestDate } from '../../../functions/domain/calendar';
 import { useMembershipText } from '../../hooks/useMembershipText';
 import { useOperationForm } from '../../hooks/useOperationForm';
@@ -22,7 +22,8 @@ export default function CancelSheet({ membership, onClose }) {
     <OperationSheet
       operation={operation}
       customerId={membership.customerId}
-      title={t('memberships.cancel.title', { plan: membership.plan.name })}
+      title={t('memberships.cancel.title')}
+      subtitle={membership.plan.name}
       submitLabel={t('memberships.cancel.submit')}
       getSuccessMessage={() => t('memberships.cancel.success')}
       isDestructive
@@ -45,13 +46,15 @@ export default function CancelSheet({ membership, onClose }) {
         />
       )}
       {membership.owedMinor > 0 && (
-        <FormField
-          control={control}
-          name="writeOff"
-          as={SwitchRow}
-          label={t('memberships.cancel.writeOff', { amount: formatExactAmount(membership.owedMinor) })}
-          hint={t('memberships.cancel.writeOffHint')}
-        />
+        <RowGroup>
+          <FormField
+            control={control}
+            name="writeOff"
+            as={SwitchRow}
+            label={t('memberships.cancel.writeOff', { amount: formatExactAmount(membership.owedMinor) })}
+            hint={t('memberships.cancel.writeOffHint')}
+          />
+        </RowGroup>
       )}
       <NoteField control={control} />
       {membership.paidMinor > membership.refundedMinor && (

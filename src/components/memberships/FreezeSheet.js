@@ -35,7 +35,8 @@ export default function FreezeSheet({ membership, onClose }) {
     <OperationSheet
       operation={operation}
       customerId={membership.customerId}
-      title={t('memberships.freeze.title', { plan: membership.plan.name })}
+      title={t('memberships.freeze.title')}
+      subtitle={membership.plan.name}
       submitLabel={t('memberships.freeze.submit')}
       getSuccessMessage={() => t('memberships.freeze.success')}
       onClose={onClose}

@@ -4,27 +4,19 @@ import { Badge } from '..';
 import { countDaysBetween } from '../../../functions/domain/calendar';
 import { getMembershipState } from '../../../functions/domain/memberships/membershipState';
 import { useMembershipText } from '../../hooks/useMembershipText';
-
-const STATE_STYLES = {
-  active: { tone: 'success' },
-  upcoming: { tone: 'accent' },
-  frozen: { tone: 'info', icon: 'snow' },
-  refunded: { tone: 'warning' },
-};
+import MembershipStateBadge from '../passes/MembershipStateBadge';
 
 export default function MembershipBadge({ membership, isExpiring = false }) {
   const { t } = useTranslation();
   const { today } = useMembershipText();
   const state = getMembershipState(membership, today);
 
-  if (state === 'active' && isExpiring) {
+  function formatTimeLeft() {
     const count = countDaysBetween(today, membership.endDate);
-    return (
-      <Badge
-        tone="warning"
-        label={count === 0 ? t('memberships.card.endsToday') : t('memberships.card.endsIn', { count })}
-      />
-    );
+    if (count === 0) return t('memberships.card.endsToday');
+    return count === 1 ? t('memberships.card.endsTomorrow') : t('memberships.card.endsIn', { count });
   }
-  return <Badge tone="neutral" {...STATE_STYLES[state]} label={t(`memberships.states.${state}`)} />;
+
+  if (state === 'active' && isExpiring) return <Badge tone="warning" label={formatTimeLeft()} />;
+  return <MembershipStateBadge state={state} />;
 }

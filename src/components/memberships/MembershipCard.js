@@ -11,6 +11,7 @@ import {
   isPack,
 } from '../../../functions/domain/memberships/membershipState';
 import { countUsableDays } from '../../../functions/domain/memberships/schedule';
+import { SPACING } from '../../constants/theme';
 import { useMembershipText } from '../../hooks/useMembershipText';
 import MembershipBadge from './MembershipBadge';
 
@@ -73,7 +74,7 @@ export default function MembershipCard({ membership, isLast, isExpiring, onActio
       {isStillOpen && cancelledAt !== null && (
         <Notice isPlain tone="warning" message={t('memberships.card.cancelled')} />
       )}
-      <Row justify="flex-end">
+      <Row justify="flex-end" style={{ marginTop: SPACING.xs }}>
         {isLast && (
           <Button
             label={t('memberships.actions.renew')}

@@ -4,12 +4,14 @@ import { Column, FormField, Notice, SegmentedControl } from '..';
 import { SPACING } from '../../constants/theme';
 import { useMembershipText } from '../../hooks/useMembershipText';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
+import { usePalette } from '../../hooks/useTheme';
 import MoneyField from '../plans/MoneyField';
 
 const DISCOUNT_TYPES = ['amount', 'percent'];
 
 export default function SaleDiscountFields({ saleForm }) {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { currency } = useOwnerGym();
   const { formatExactAmount } = useMembershipText();
   const { form, choices, quote, updateChoices } = saleForm;
@@ -25,6 +27,7 @@ export default function SaleDiscountFields({ saleForm }) {
           label: t(`memberships.sale.discountTypes.${value}`),
         }))}
         value={choices.discountType}
+        style={{ backgroundColor: palette.surface }}
         onChange={(discountType) => updateChoices({ discountType })}
       />
       <FormField

@@ -39,6 +39,14 @@ test('resuming early admits that day and keeps only the elapsed frozen days', ()
   assert.equal(ledger.getMembership(april).startDate, '2027-04-06');
 });
 
+test('resuming also ends a freeze that was lengthened', () => {
+  const { ledger, march } = createMarchLedger();
+  ledger.applyRule(freezeMembership, { ...march, ...FREEZE });
+  ledger.applyRule(freezeMembership, { ...march, startDate: '2027-03-20', endDate: '2027-03-26' });
+  ledger.setDate('2027-03-15').applyRule(resumeMembership, march);
+  assert.deepEqual(ledger.getMembership(march).freezes, [{ ...FREEZE, endDate: '2027-03-14' }]);
+});
+
 test('a freeze may run past the end of the term', () => {
   const { ledger, march } = createMarchLedger();
   ledger.applyRule(freezeMembership, { ...march, startDate: '2027-03-25', endDate: '2027-04-13' });
