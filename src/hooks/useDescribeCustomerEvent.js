@@ -8,6 +8,8 @@ const EVENT_ICONS = {
   details_replaced: { icon: 'git-merge-outline', tone: 'neutral' },
   consent_given: { icon: 'megaphone-outline', tone: 'success' },
   consent_withdrawn: { icon: 'notifications-off-outline', tone: 'neutral' },
+  account_linked: { icon: 'link-outline', tone: 'success' },
+  account_unlinked: { icon: 'unlink-outline', tone: 'neutral' },
   archived: { icon: 'archive-outline', tone: 'neutral' },
   restored: { icon: 'arrow-undo-outline', tone: 'success' },
 };

@@ -6,6 +6,7 @@ import { formatPhone } from '../../../functions/domain/phone';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
+import CustomerPassActions from '../desk/CustomerPassActions';
 
 export default function CustomerDetails({ customer, onEdit }) {
   const { t } = useTranslation();
@@ -114,6 +115,7 @@ export default function CustomerDetails({ customer, onEdit }) {
           </Text>
         </Card>
       )}
+      <CustomerPassActions customer={customer} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useCustomerArchive } from '../../hooks/useCustomerArchive';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
+import ClaimCodeSheet from '../desk/ClaimCodeSheet';
 import CustomerPhotoButton from './CustomerPhotoButton';
 import TagSheet from './TagSheet';
 
@@ -70,6 +71,7 @@ export default function CustomerHeading({ customer, actions }) {
       )}
       <Notice tone="warning" message={customer.alert} />
       {openSheet === 'tags' && <TagSheet customers={[customer]} onClose={closeSheet} />}
+      {openSheet === 'claimCode' && <ClaimCodeSheet customer={customer} onClose={closeSheet} />}
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Column, IconButton, Row, Screen } from '..';
 import { SPACING } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import VisitCalendar from '../desk/VisitCalendar';
 import CustomerMemberships from '../memberships/CustomerMemberships';
 import CustomerHeading from './CustomerHeading';
 import CustomerRecordMenu from './CustomerRecordMenu';
@@ -52,6 +53,7 @@ export default function CustomerRecord({ customer, isEmbedded, onReplace, onLeav
               <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
                 <Column style={styles.summary}>
                   {summary}
+                  <VisitCalendar customer={customer} />
                 </Column>
               </ScrollView>
               <View style={styles.fill}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, PagedList, SegmentedControl } from '..';
 import { useLiveList } from '../../hooks/useLiveQuery';
 import { getCustomerEventsQuery } from '../../services/backend/customers';
+import VisitCalendar from '../desk/VisitCalendar';
 import CustomerDetails from './CustomerDetails';
 import CustomerEventRow from './CustomerEventRow';
 import NoteSheet from './NoteSheet';
@@ -40,6 +41,7 @@ export default function CustomerSections({ customer, sections, onEdit, children 
           )}
         </ChipRow>
       )}
+      {section === 'visits' && <VisitCalendar customer={customer} />}
       {section === 'details' && <CustomerDetails customer={customer} onEdit={onEdit} />}
     </>
   );

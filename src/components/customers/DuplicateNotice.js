@@ -11,20 +11,18 @@ export default function DuplicateNotice({ values, onUseExisting }) {
   const { formatSummary } = useCustomerText();
   const duplicates = useDuplicateCustomers(values);
 
-  return duplicates
-    .slice(0, MAX_NOTICES)
-    .map(({ customer, field }) => (
-      <Notice
-        key={customer.id}
-        tone="warning"
-        title={t(`customers.duplicate.${field}`, { name: customer.name })}
-        message={formatSummary(customer)}
-        action={
-          onUseExisting && {
-            label: t('customers.useExisting', { name: customer.name }),
-            onPress: () => onUseExisting(customer),
-          }
+  return duplicates.slice(0, MAX_NOTICES).map(({ customer, field }) => (
+    <Notice
+      key={customer.id}
+      tone="warning"
+      title={t(`customers.duplicate.${field}`, { name: customer.name })}
+      message={formatSummary(customer)}
+      action={
+        onUseExisting && {
+          label: t('customers.useExisting', { name: customer.name }),
+          onPress: () => onUseExisting(customer),
         }
-      />
-    ));
+      }
+    />
+  ));
 }
