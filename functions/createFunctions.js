@@ -1,5 +1,11 @@
+import { deleteUserData } from './accounts/deleteAccount.js';
 import { createServer, ENDPOINTS, JOBS, ROUTES } from './createServer.js';
-import { createCallable, createHttpFunction, createScheduledFunction } from './runtime/cloudFunctions.js';
+import {
+  createCallable,
+  createHttpFunction,
+  createScheduledFunction,
+  createUserDeletionTrigger,
+} from './runtime/cloudFunctions.js';
 
 /**
  * Returns every Cloud Function by name. `createServices` runs on the first invocation, because secrets are
@@ -11,9 +17,7 @@ export function createFunctions(createServices, sharedOptions = {}) {
   const functions = {};
 
   for (const [name, { options }] of Object.entries(ENDPOINTS)) {
-    functions[name] = createCallable({ ...sharedOptions, ...options }, (data, caller) =>
-      getServer().callEndpoint(name, data, caller),
-    );
+    functions[name] = createCallable({ ...sharedOptions, ...options }, name, getServer);
   }
   for (const [name, { options }] of Object.entries(ROUTES)) {
     functions[name] = createHttpFunction({ ...sharedOptions, ...options }, (request, response) =>
@@ -25,5 +29,8 @@ export function createFunctions(createServices, sharedOptions = {}) {
       getServer().runJob(name),
     );
   }
+  functions.cleanUpDeletedUser = createUserDeletionTrigger(sharedOptions, (userId) =>
+    deleteUserData(getServer().createContext(), userId),
+  );
   return functions;
 }

@@ -40,6 +40,7 @@ export const JOBS = mergeAreaExports('jobs');
 export function createServer(services) {
   const createContext = (fields) => ({ ...services, now: services.clock.now(), ...fields });
   return {
+    clock: services.clock,
     createContext,
     /** `caller` is `{ uid, authTime, ip }`; `uid` is null for a guest. */
     callEndpoint: (endpointName, data, caller) =>

@@ -6,3 +6,8 @@ export async function readLinkedCustomer({ db }, { gymId, userId }, transaction)
   const [customer = null] = await readDocuments(query.limit(1), transaction);
   return customer;
 }
+
+/** Returns the customer records of `userId` at every gym. */
+export function readLinkedCustomers({ db }, userId) {
+  return readDocuments(db.collection('customers').where('userId', '==', userId));
+}

@@ -2,10 +2,11 @@
 import { getTransaction } from '../domain/memberships/account.js';
 import { rejectPayment, settleCheckout } from '../domain/memberships/checkout.js';
 import { findPaymentRefusal } from '../domain/payments/findPaymentRefusal.js';
+import { createGymContext } from '../runtime/createGymContext.js';
 import { readDocument } from '../runtime/documents.js';
 import { hashWithSecret } from '../runtime/hashWithSecret.js';
 import { isDeletedUser } from '../runtime/isDeletedUser.js';
-import { commitPayment, createGymContext, getOnlinePaymentReference } from './commitPayment.js';
+import { commitPayment, getOnlinePaymentReference } from './commitPayment.js';
 import { sendSaleNotices } from './notices.js';
 import { getRefundReference, queueRefund, submitRefund } from './providerRefunds.js';
 

@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { failCheckout } from '../domain/memberships/checkout.js';
 import { assertReason } from '../domain/ReasonError.js';
 import { idSchema } from '../domain/schemas.js';
+import { createGymContext } from '../runtime/createGymContext.js';
 import { forEachPage, readDocument } from '../runtime/documents.js';
-import { commitPayment, createGymContext, getOnlinePaymentReference } from './commitPayment.js';
+import { commitPayment, getOnlinePaymentReference } from './commitPayment.js';
 import { callProvider } from './provider.js';
 
 /** Fails the payment and cancels its membership, unless it has an outcome already. */

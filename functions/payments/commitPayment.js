@@ -1,15 +1,10 @@
 // onlinePayments/{transactionId} is the private half of an online payment: its buyer, payout account and session.
 import { getTransaction } from '../domain/memberships/account.js';
 import { commitCustomer } from '../memberships/commitCustomer.js';
-import { readDocument, readGymDocument } from '../runtime/documents.js';
+import { readGymDocument } from '../runtime/documents.js';
 
 export function getOnlinePaymentReference({ db }, transactionId) {
   return db.collection('onlinePayments').doc(transactionId);
-}
-
-/** Events and jobs have no caller, so the endpoint wrapper has not set `context.gym` for them. */
-export async function createGymContext(context, gymId) {
-  return { ...context, gym: await readDocument(context.db.collection('gyms').doc(gymId)) };
 }
 
 /**

@@ -9,12 +9,13 @@ export function getPayoutAccountReference({ db }, gymId) {
 }
 
 async function ensurePayoutAccount(context) {
-  const { id: gymId, ownerId, countryCode, currency } = context.gym;
+  const { id: gymId, createdAt, transferredAt, countryCode, currency } = context.gym;
   const reference = getPayoutAccountReference(context, gymId);
   const existingAccount = await readDocument(reference);
   if (existingAccount) return existingAccount.payoutAccountId;
 
-  const request = { reference: `${gymId}_${ownerId}`, countryCode, currency };
+  // Each change of owner needs a new account, and therefore a new idempotency key.
+  const request = { reference: `${gymId}_${transferredAt ?? createdAt}`, countryCode, currency };
   const { payoutAccountId } = await callProvider(context, 'createPayoutAccount', request);
   await runGymTransaction(context, async (transaction) => {
     if (await readDocument(reference, transaction)) return;

@@ -1,8 +1,9 @@
 // Carries a reserved refund through the provider. providerRefunds/{refundId} holds what the provider needs.
 import { DAY_MS, MINUTE_MS } from '../domain/calendar.js';
 import { releaseRefund, settleRefund } from '../domain/memberships/refunds.js';
+import { createGymContext } from '../runtime/createGymContext.js';
 import { forEachPage, readDocument, readDocuments } from '../runtime/documents.js';
-import { commitPayment, createGymContext } from './commitPayment.js';
+import { commitPayment } from './commitPayment.js';
 
 const RECONCILE_DELAY_MS = 5 * MINUTE_MS;
 

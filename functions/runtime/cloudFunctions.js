@@ -1,4 +1,5 @@
 // Adapts endpoints, routes and jobs to the Cloud Functions triggers.
+import { runWith } from 'firebase-functions/v1';
 import { HttpsError, onCall, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { ReasonError } from '../domain/ReasonError.js';
@@ -13,20 +14,27 @@ const STATUS_BY_REASON = {
   rate_limited: 'resource-exhausted',
 };
 
-function getCaller({ auth, rawRequest }) {
+/** Firebase Auth stamps tokens with the system's time; this converts `auth_time` to the time of `clock`. */
+function getAuthTime({ token }, clock) {
+  // eslint-disable-next-line no-restricted-syntax -- the offset between the two clocks is needed here
+  return token.auth_time * 1000 + clock.now() - Date.now();
+}
+
+function getCaller({ auth, rawRequest }, clock) {
   // A client can prepend entries to X-Forwarded-For; Google's front end appends the real address last.
   const forwardedIp = rawRequest.get('x-forwarded-for')?.split(',').at(-1).trim();
   return {
     uid: auth?.uid ?? null,
-    authTime: auth ? auth.token.auth_time * 1000 : null,
+    authTime: auth ? getAuthTime(auth, clock) : null,
     ip: forwardedIp ?? rawRequest.socket.remoteAddress ?? null,
   };
 }
 
-export function createCallable(options, callEndpoint) {
+export function createCallable(options, name, getServer) {
   return onCall(options, async (request) => {
     try {
-      return await callEndpoint(request.data, getCaller(request));
+      const server = getServer();
+      return await server.callEndpoint(name, request.data, getCaller(request, server.clock));
     } catch (error) {
       if (!(error instanceof ReasonError)) throw error;
       const { reason, details } = error;
@@ -42,4 +50,11 @@ export function createHttpFunction(options, handleRoute) {
 export function createScheduledFunction(options, intervalMinutes, runJob) {
   const schedule = `every ${intervalMinutes} minutes`;
   return onSchedule({ timeoutSeconds: JOB_TIMEOUT_SECONDS, ...options, schedule }, runJob);
+}
+
+// Only the first generation of Cloud Functions has this trigger.
+export function createUserDeletionTrigger(options, handleDeletion) {
+  return runWith({ ...options, timeoutSeconds: JOB_TIMEOUT_SECONDS })
+    .auth.user()
+    .onDelete(({ uid }) => handleDeletion(uid));
 }

@@ -33,3 +33,13 @@ export async function forEachPage(query, handlePage, pageSize = DEFAULT_PAGE_SIZ
     snapshot = await query.startAfter(snapshot.docs.at(-1)).limit(pageSize).get();
   }
 }
+
+/** Deletes the documents of `collectionName` whose `field` equals `value`. */
+export function deleteDocumentsWhere({ db }, collectionName, field, value) {
+  const collection = db.collection(collectionName);
+  return forEachPage(collection.where(field, '==', value), (documents) => {
+    const batch = db.batch();
+    for (const { id } of documents) batch.delete(collection.doc(id));
+    return batch.commit();
+  });
+}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getWallClock } from '../../functions/domain/calendar';
 import { formatDate, formatNumber, formatTime } from '../../functions/domain/format';
 import { formatMoney } from '../../functions/domain/money';
+import { formatPhone } from '../../functions/domain/phone';
 
 function createFormatters(language, t) {
   return {
@@ -11,6 +12,8 @@ function createFormatters(language, t) {
     formatTime: (time) => formatTime(time, language),
     formatNumber: (value, fractionDigits) => formatNumber(value, language, fractionDigits),
     formatMoney: (amountMinor, currency, options) => formatMoney(amountMinor, currency, language, options),
+    // The isolate keeps the digit groups in order inside right-to-left text.
+    formatPhone: (phone, countryCode) => `\u2066${formatPhone(phone, countryCode)}\u2069`,
     // These two take an instant. Without `timeZone` they use the device's zone.
     formatClockTime: (instant, timeZone) => formatTime(getWallClock(instant, timeZone).time, language),
     formatDateTime(instant, timeZone, style) {

@@ -3,7 +3,7 @@ import { getOwnerGymQuery, getProfileQuery } from '../services/backend/accounts'
 import { clearAccountStorage } from '../services/device/accountStorage';
 import { useServices } from '../services/ServicesContext';
 import { usePreferences } from '../stores/preferences';
-import { clearAccountQueries } from '../stores/queryCache';
+import { clearAccountQueries, clearGymQueries } from '../stores/queryCache';
 import { useSession } from '../stores/session';
 import { useLiveDocument } from './useLiveQuery';
 
@@ -28,6 +28,7 @@ function useAuthSync(onSignedOut) {
 /** Mirrors Firebase Auth, the profile and the owner's gym into the session store. Mount it once. */
 export function useSessionSync(onSignedOut) {
   useAuthSync(onSignedOut);
+  const { backend } = useServices();
   const userId = useSession((state) => state.userId);
   const gymId = useSession((state) => state.profile?.gymId);
   const language = useSession((state) => state.profile?.language);
@@ -35,10 +36,15 @@ export function useSessionSync(onSignedOut) {
   const gym = useLiveDocument(gymId ? getOwnerGymQuery(gymId) : null);
 
   useEffect(() => {
-    if (profile.isLive) useSession.getState().setProfile(profile.data);
-  }, [profile.isLive, profile.data]);
+    if (!profile.isLive) return;
+    const wasDeleted = useSession.getState().profile !== null && profile.data === null;
+    if (wasDeleted) backend.auth.signOut();
+    else useSession.getState().setProfile(profile.data);
+  }, [backend, profile.isLive, profile.data]);
 
   useEffect(() => {
+    const previousGymId = useSession.getState().gym?.id;
+    if (previousGymId && previousGymId !== gymId) clearGymQueries(previousGymId);
     if (gym.isLive || !gymId) useSession.getState().setGym(gym.data);
   }, [gym.isLive, gym.data, gymId]);
 

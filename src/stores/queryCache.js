@@ -40,3 +40,10 @@ export async function clearAccountQueries(userId) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1] === userId });
   await persister.removeClient();
 }
+
+/** Removes the copies of a gym that the user has handed to another owner. */
+export function clearGymQueries(gymId) {
+  queryClient.removeQueries({
+    predicate: ({ queryKey, state }) => JSON.stringify([queryKey, state.data]).includes(gymId),
+  });
+}

@@ -6,6 +6,7 @@ import { signInSchema } from '../../../functions/domain/accounts/profile';
 import { useAction } from '../../hooks/useAction';
 import { useZodForm } from '../../hooks/useZodForm';
 import EmailField from './EmailField';
+import PasswordField from './PasswordField';
 import PasswordResetSheet from './PasswordResetSheet';
 
 export default function SignInForm() {
@@ -23,15 +24,7 @@ export default function SignInForm() {
         as={EmailField}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormField
-        control={form.control}
-        name="password"
-        label={t('accounts.fields.password')}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
-        onSubmitEditing={submitForm}
-      />
+      <FormField control={form.control} name="password" as={PasswordField} onSubmitEditing={submitForm} />
       <TextLink label={t('accounts.reset.link')} onPress={() => setIsResetOpen(true)} />
       <Notice message={signIn.errorMessage} />
       <Button label={t('accounts.signIn')} size="large" isBusy={signIn.isBusy} onPress={submitForm} />

@@ -2,11 +2,7 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, FormField, Notice, OptionCard, SelectField } from '..';
-import {
-  MIN_PASSWORD_LENGTH,
-  newProfileSchema,
-  signUpSchema,
-} from '../../../functions/domain/accounts/profile';
+import { newProfileSchema, signUpSchema } from '../../../functions/domain/accounts/profile';
 import { LANGUAGE_OPTIONS } from '../../constants/languageOptions';
 import { useAction } from '../../hooks/useAction';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -14,6 +10,7 @@ import { useServices } from '../../services/ServicesContext';
 import { usePreferences } from '../../stores/preferences';
 import { useSession } from '../../stores/session';
 import EmailField from './EmailField';
+import PasswordField from './PasswordField';
 
 const ROLE_ICONS = { member: 'compass-outline', owner: 'storefront-outline' };
 
@@ -64,11 +61,8 @@ export default function SignUpForm() {
           <FormField
             control={form.control}
             name="password"
-            label={t('accounts.fields.password')}
-            hint={t('errors.text_too_short', { min: MIN_PASSWORD_LENGTH })}
-            secureTextEntry
-            autoCapitalize="none"
-            autoComplete="new-password"
+            as={PasswordField}
+            isNew
             onSubmitEditing={submitForm}
           />
         </>

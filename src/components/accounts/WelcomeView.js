@@ -1,11 +1,13 @@
 // Sign-in and sign-up, on the Welcome screen and in place of any screen that needs an account.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, QueryState, Screen, SegmentedControl, Text } from '..';
+import { Button, Column, QueryState, Screen, SegmentedControl, Text } from '..';
+import { useCapabilities } from '../../hooks/useCapabilities';
 import { useLiveDocument } from '../../hooks/useLiveQuery';
-import { getProfileQuery } from '../../services/backend/accounts';
+import { getProfileQuery, signInWithPhoneCode } from '../../services/backend/accounts';
 import { useSession } from '../../stores/session';
 import Logo from '../Logo';
+import PhoneCodeForm from './PhoneCodeForm';
 import SignInForm from './SignInForm';
 import SignUpForm from './SignUpForm';
 
@@ -13,12 +15,18 @@ export default function WelcomeView({ isRequired = false, children }) {
   const { t } = useTranslation();
   const userId = useSession((state) => state.userId);
   const profile = useLiveDocument(userId ? getProfileQuery(userId) : null);
+  const { phoneCountries } = useCapabilities();
   const [mode, setMode] = useState('signIn');
   const needsProfile = Boolean(userId) && profile.status === 'empty';
 
   function renderForm() {
     if (mode === 'signUp' || needsProfile) return <SignUpForm />;
-    return userId ? <QueryState query={profile} /> : <SignInForm />;
+    if (userId) return <QueryState query={profile} />;
+    return mode === 'phone' ? (
+      <PhoneCodeForm submitLabel={t('accounts.signIn')} verifyCode={signInWithPhoneCode} />
+    ) : (
+      <SignInForm />
+    );
   }
 
   return (
@@ -32,7 +40,7 @@ export default function WelcomeView({ isRequired = false, children }) {
           {t('accounts.welcome.tagline')}
         </Text>
       </Column>
-      {!userId && (
+      {!userId && mode !== 'phone' && (
         <SegmentedControl
           label={t('accounts.welcome.modeLabel')}
           options={[
@@ -44,6 +52,14 @@ export default function WelcomeView({ isRequired = false, children }) {
         />
       )}
       {renderForm()}
+      {!userId && phoneCountries.length > 0 && (
+        <Button
+          variant="outlined"
+          icon={mode === 'phone' ? 'mail-outline' : 'call-outline'}
+          label={mode === 'phone' ? t('accounts.welcome.useEmail') : t('accounts.welcome.usePhone')}
+          onPress={() => setMode(mode === 'phone' ? 'signIn' : 'phone')}
+        />
+      )}
       {!userId && children}
     </Screen>
   );

@@ -12,3 +12,42 @@ export function getOwnerGymQuery(gymId) {
 export function updateProfile(backend, { userId, changes }) {
   return updateDoc(doc(backend.db, 'users', userId), changes);
 }
+
+export async function renameProfile(backend, { userId, displayName }) {
+  await updateProfile(backend, { userId, changes: { displayName } });
+  await backend.callEndpoint('syncProfile');
+}
+
+export async function linkEmail(backend, credentials) {
+  await backend.auth.linkEmail(credentials);
+  await backend.callEndpoint('syncProfile');
+}
+
+export async function signInWithPhoneCode(backend, { phone, code }) {
+  const { token } = await backend.callEndpoint('verifyPhoneCode', { phone, code });
+  await backend.auth.signInWithToken(token);
+}
+
+export async function deleteAccount(backend) {
+  await backend.callEndpoint('deleteAccount');
+  await backend.auth.signOut();
+}
+
+export const DELETION_PREVIEW_QUERY = {
+  key: ['deletionPreview'],
+  fetch: (backend) => backend.callEndpoint('previewAccountDeletion'),
+};
+
+export function getGymTransferQuery(gymId) {
+  return {
+    key: ['gymTransfer', gymId],
+    fetch: (backend) => backend.callEndpoint('getGymTransfer', { gymId }),
+  };
+}
+
+export function getTransferPreviewQuery(code) {
+  return {
+    key: ['transferPreview', code],
+    fetch: (backend) => backend.callEndpoint('previewGymTransfer', { code }),
+  };
+}

@@ -1,9 +1,14 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  linkWithCredential,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
 } from 'firebase/auth';
 
 export function createAuthService(auth) {
@@ -12,6 +17,18 @@ export function createAuthService(auth) {
     subscribeToUser: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
     createAccount: ({ email, password }) => createUserWithEmailAndPassword(auth, email, password),
     signInWithPassword: ({ email, password }) => signInWithEmailAndPassword(auth, email, password),
+    signInWithToken: (token) => signInWithCustomToken(auth, token),
+    confirmPassword: ({ password }) =>
+      reauthenticateWithCredential(
+        auth.currentUser,
+        EmailAuthProvider.credential(auth.currentUser.email, password),
+      ),
+    changePassword: ({ password }) => updatePassword(auth.currentUser, password),
+    async linkEmail({ email, password }) {
+      // A retry after a lost reply finds the email linked already.
+      if (!auth.currentUser.email)
+        await linkWithCredential(auth.currentUser, EmailAuthProvider.credential(email, password));
+    },
     signOut: () => signOut(auth),
     async sendPasswordReset({ email, language }) {
       auth.languageCode = language;

@@ -1,0 +1,90 @@
+// Account deletion. Every step may be repeated, so an interrupted clean-up is simply run again.
+import { z } from 'zod';
+import { eraseCustomer } from '../customers/eraseCustomer.js';
+import { getLocalDate } from '../domain/calendar.js';
+import { updateCustomer } from '../domain/memberships/account.js';
+import { assertReason } from '../domain/ReasonError.js';
+import { commitCustomer } from '../memberships/commitCustomer.js';
+import { anonymizeUserInThreads } from '../messaging/threadCopies.js';
+import { deletePhotosWhere } from '../photos/photoStore.js';
+import { createGymContext } from '../runtime/createGymContext.js';
+import { deleteDocumentsWhere, forEachPage, readDocuments } from '../runtime/documents.js';
+import { assertRecentSignIn, catchAuthError } from './authUsers.js';
+import { closeGym } from './closeGym.js';
+import { getProfileReference } from './profiles.js';
+import { readLinkedCustomers } from './readLinkedCustomer.js';
+
+async function readOwnedGym({ db }, userId) {
+  const [gym = null] = await readDocuments(db.collection('gyms').where('ownerId', '==', userId).limit(1));
+  return gym;
+}
+
+/** A gym keeps the details of someone who owes it money; the record only loses its link to the account. */
+async function releaseCustomer(userContext, customer) {
+  const context = await createGymContext(userContext, customer.gymId);
+  if (customer.owedMinor === 0) return eraseCustomer(context, customer.id);
+  return context.db.runTransaction((transaction) =>
+    commitCustomer(context, transaction, customer.id, (account) => updateCustomer(account, { userId: null })),
+  );
+}
+
+export async function deleteUserData(context, userId) {
+  const { db, auth, now } = context;
+  // The rules and the endpoint wrapper refuse the user from this write on.
+  const tombstone = db.collection('deletedUsers').doc(userId);
+  await tombstone.set({ deletionRequestedAt: now, isComplete: false });
+  await catchAuthError(auth.deleteUser(userId), 'auth/user-not-found');
+
+  const gym = await readOwnedGym(context, userId);
+  if (gym) await closeGym(context, gym);
+  for (const customer of await readLinkedCustomers(context, userId)) await releaseCustomer(context, customer);
+  await anonymizeUserInThreads(context, userId);
+  await deletePhotosWhere(context, 'readerIds', 'array-contains', userId);
+  await deleteDocumentsWhere(context, 'savedGyms', 'userId', userId);
+  await deleteDocumentsWhere(context, 'deliveries', 'userId', userId);
+  await getProfileReference(context, userId).delete();
+  await tombstone.update({ isComplete: true });
+}
+
+/** What the user is warned of before deleting: running memberships and debts. */
+export const previewAccountDeletion = {
+  access: 'user',
+  schema: z.object({}),
+  async handle(context) {
+    const customers = await readLinkedCustomers(context, context.caller.uid);
+    const records = customers.map(async ({ gymId, owedMinor, lastCoveredDate }) => {
+      const { gym } = await createGymContext(context, gymId);
+      const isCovered =
+        lastCoveredDate !== null && lastCoveredDate >= getLocalDate(context.now, gym.timeZone);
+      return {
+        gymId,
+        gymName: gym.name,
+        currency: gym.currency,
+        owedMinor,
+        coveredUntil: isCovered ? lastCoveredDate : null,
+      };
+    });
+    return { records: await Promise.all(records) };
+  },
+};
+
+export const deleteAccount = {
+  access: 'user',
+  schema: z.object({}),
+  async handle(context) {
+    assertRecentSignIn(context);
+    const gym = await readOwnedGym(context, context.caller.uid);
+    assertReason(gym?.status !== 'published', 'gym_still_published');
+    await deleteUserData(context, context.caller.uid);
+  },
+};
+
+export const finishAccountDeletions = {
+  intervalMinutes: 15,
+  run(context) {
+    const query = context.db.collection('deletedUsers').where('isComplete', '==', false);
+    return forEachPage(query, async (tombstones) => {
+      for (const { id } of tombstones) await deleteUserData(context, id);
+    });
+  },
+};

@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { randomUUID } from 'node:crypto';
+import { doc, getDoc } from 'firebase/firestore';
+import { HOUR_MS } from '../../../functions/domain/calendar.js';
+import { createImageBase64 } from '../../support/createImage.js';
+import { createPaymentFixtures } from '../../support/createPaymentFixtures.js';
+import { createTestServer } from '../../support/createTestServer.js';
+import { dumpDatabase } from '../../support/dumpDatabase.js';
+
+const server = await createTestServer();
+const { createOnlineGym, buyPlan } = createPaymentFixtures(server);
+const gym = await createOnlineGym();
+const imageBase64 = await createImageBase64();
+let memberCount = 0;
+
+/** Creates a member who has used every feature that copies personal data. */
+async function createActiveMember() {
+  memberCount += 1;
+  const surname = `Quillfeather${memberCount}x`;
+  const phone = `+12025550${100 + memberCount}`;
+  const { uid, email } = await server.createUser({
+    displayName: `Zephyrine ${surname}`,
+    email: `zq${memberCount}@example.com`,
+  });
+  const callAsMember = (name, input) => server.call(name, { gymId: gym.gymId, ...input }, uid);
+  await callAsMember('requestPhoneCode', { phone });
+  await callAsMember('linkPhone', { phone, code: server.outbox.list('sms').at(-1).text.slice(0, 6) });
+  await callAsMember('setProfilePhoto', { imageBase64 });
+  await server.db.doc(`savedGyms/${uid}_${gym.gymId}`).set({ userId: uid, gymId: gym.gymId, savedAt: 1 });
+  const { transactionId } = await buyPlan(gym, { uid });
+  await callAsMember('sendMessage', {
+    memberId: uid,
+    role: 'member',
+    messageId: randomUUID(),
+    text: `I am ${surname}: ${phone}`,
+    imageBase64,
+  });
+  await gym.call('sendMessage', {
+    memberId: uid,
+    role: 'owner',
+    messageId: randomUUID(),
+    text: `Welcome, ${surname}`,
+  });
+  const { customerId } = await server.read('transactions', transactionId);
+  await gym.call('addCustomerNote', { customerId, note: `${surname} prefers mornings` });
+  return {
+    uid,
+    customerId,
+    transactionId,
+    callAsMember,
+    pattern: new RegExp(`${surname}|${email}|${phone.slice(2)}`, 'i'),
+  };
+}
+
+async function listMatchingPaths(pattern) {
+  const documents = Object.entries(await dumpDatabase(server.db));
+  return documents.filter((entry) => pattern.test(JSON.stringify(entry))).map(([path]) => path);
+}
+
+test("no document holds a deleted member's name, email or phone", async () => {
+  const { callAsMember, pattern } = await createActiveMember();
+  assert.ok((await listMatchingPaths(pattern)).length >= 7);
+  await callAsMember('deleteAccount');
+  assert.deepEqual(await listMatchingPaths(pattern), []);
+});
+
+test("a deleted member's photos, saved gyms and passes are gone", async () => {
+  const { uid, customerId, callAsMember } = await createActiveMember();
+  await callAsMember('deleteAccount');
+  assert.deepEqual(await server.list('photos', { uploaderId: uid }), []);
+  assert.deepEqual(await server.list('savedGyms', { userId: uid }), []);
+  assert.deepEqual(
+    (await server.list('memberships', { customerId })).map(({ qrToken }) => qrToken),
+    [null],
+  );
+});
+
+test('deletion changes neither the totals nor the opt-outs', async () => {
+  const { callAsMember } = await createActiveMember();
+  await callAsMember('setGymConsent', { marketingConsent: false });
+  const readKeptDocuments = () => Promise.all([server.list('gymTotals'), server.list('optOuts')]);
+  const expected = await readKeptDocuments();
+  await callAsMember('deleteAccount');
+  assert.deepEqual(await readKeptDocuments(), expected);
+});
+
+test("a deleted account's token is refused by callables", async () => {
+  const { uid } = await server.createUser();
+  await server.call('deleteAccount', {}, uid);
+  await assert.rejects(server.call('becomeOwner', {}, uid), { reason: 'account_deleted' });
+});
+
+test('deletion needs a recent sign-in', async () => {
+  const { uid } = await server.createUser();
+  const request = server.call('deleteAccount', {}, uid, { authTime: server.clock.now() - HOUR_MS });
+  await assert.rejects(request, { reason: 'recent_sign_in_required' });
+});
+
+test('the job finishes an interrupted clean-up', async (t) => {
+  const { callAsMember, pattern } = await createActiveMember();
+  t.mock.method(server.db, 'runTransaction', () => Promise.reject(new Error('UNAVAILABLE')), { times: 1 });
+  await assert.rejects(callAsMember('deleteAccount'), /UNAVAILABLE/);
+  await server.runJob('finishAccountDeletions');
+  assert.deepEqual(await listMatchingPaths(pattern), []);
+});
+
+test('a record that owes money is only unlinked', async () => {
+  const { uid, transactionId } = await buyPlan(gym);
+  const { customerId } = await server.read('transactions', transactionId);
+  await gym.call('sellMembership', {
+    customerId,
+    planId: gym.planId,
+    qrToken: randomUUID(),
+    method: 'cash',
+    paidMinor: 0,
+  });
+  await server.call('deleteAccount', {}, uid);
+  const { name, userId, owedMinor } = await server.read('customers', customerId);
+  assert.deepEqual({ name, userId, owedMinor }, { name: 'Camila Reyes', userId: null, owedMinor: 4900 });
+});
+
+test('the owner of a published gym cannot delete their account', async () => {
+  await assert.rejects(gym.call('deleteAccount'), { reason: 'gym_still_published' });
+});
+
+test('members keep their receipts when an owner leaves', async () => {
+  const closingGym = await createOnlineGym();
+  const { uid, transactionId } = await buyPlan(closingGym);
+  await closingGym.call('unpublishGym');
+  await closingGym.call('deleteAccount');
+  assert.equal((await server.read('gyms', closingGym.gymId)).ownerId, null);
+  const receipt = await getDoc(doc(server.getClientDb(uid), 'transactions', transactionId));
+  assert.equal(receipt.get('receiptNumber'), 1);
+});
+
+test("the data download holds the member's records, without pass tokens or the owner's notes", async () => {
+  const { callAsMember } = await createActiveMember();
+  const data = await callAsMember('exportMyData');
+  assert.deepEqual([data.memberships.length, data.transactions.length, data.messages.length], [1, 1, 2]);
+  assert.doesNotMatch(JSON.stringify(data), /qrToken|prefers mornings/);
+});
