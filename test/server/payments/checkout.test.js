@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { DAY_MS } from '../../../functions/domain/calendar.js';
 import { DEFAULT_PLAN } from '../../support/createFixtures.js';
 import { createPaymentFixtures } from '../../support/createPaymentFixtures.js';
-import { createTestServer, DEFAULT_TEST_INSTANT } from '../../support/createTestServer.js';
+import { createTestServer } from '../../support/createTestServer.js';
+import { DEFAULT_TEST_INSTANT } from '../../support/testInstant.js';
 
 const server = await createTestServer();
 const { provider, returnUrl, createOnlineGym, buildOrder, startCheckout, submitCard, buyPlan, readStatuses } =
