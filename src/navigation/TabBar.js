@@ -27,13 +27,13 @@ function useRoleOfTab(tabName) {
   return role;
 }
 
-export default function TabBar({ state, navigation, insets, isRail }) {
+export default function TabBar({ state, descriptors, navigation, insets, isRail }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const focusedName = state.routes[state.index].name;
   const role = useRoleOfTab(focusedName);
   const unreadCount = useUnreadCount(role);
-  const tabNames = getVisibleTabs(role, isRail).filter((name) => state.routeNames.includes(name));
+  const tabNames = getVisibleTabs(role, isRail);
   const selectedName = tabNames.includes(focusedName) ? focusedName : 'More';
 
   function openTab(name) {
@@ -54,6 +54,7 @@ export default function TabBar({ state, navigation, insets, isRail }) {
   ));
 
   if (!isRail) {
+    if (descriptors[state.routes[state.index].key].options.tabBarStyle?.display === 'none') return null;
     return (
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {buttons}

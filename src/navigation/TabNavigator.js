@@ -15,7 +15,7 @@ export default function TabNavigator() {
   const [initialRouteName] = useState(() => HOME_TABS[useSession.getState().role]);
   return (
     <Tab.Navigator
-      initialRouteName={ROUTES.find(({ name }) => name === initialRouteName)?.name}
+      initialRouteName={initialRouteName}
       backBehavior="history"
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar {...props} isRail={isWide} />}
