@@ -12,7 +12,6 @@ async function describeReport(db, report) {
     ...report,
     gym: gym && { name: gym.name, status: gym.status },
     message: message && {
-      senderId: message.senderId,
       senderRole: message.senderRole,
       text: message.text,
       photoId: message.photo?.id ?? null,

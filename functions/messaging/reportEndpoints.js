@@ -24,7 +24,12 @@ export const reportMessage = {
     const message = await readDocument(context.db.collection('messages').doc(input.messageId));
     assertReason(message, 'not_found');
     await authorizeParticipant(context, { ...message, role: OTHER_ROLE[message.senderRole] });
-    await saveReport(context, { ...input, type: 'message', gymId: message.gymId });
+    await saveReport(context, {
+      ...input,
+      type: 'message',
+      gymId: message.gymId,
+      reportedUserId: message.senderId,
+    });
   },
 };
 
@@ -33,7 +38,8 @@ export const reportListing = {
   schema: REPORT_SCHEMAS.listing.extend({ gymId: idSchema }),
   rateLimit: REPORT_RATE_LIMIT,
   async handle(context, input) {
-    assertReason(await readDocument(context.db.collection('gyms').doc(input.gymId)), 'not_found');
-    await saveReport(context, { ...input, type: 'listing', messageId: null });
+    const gym = await readDocument(context.db.collection('gyms').doc(input.gymId));
+    assertReason(gym, 'not_found');
+    await saveReport(context, { ...input, type: 'listing', messageId: null, reportedUserId: gym.ownerId });
   },
 };

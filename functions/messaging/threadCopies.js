@@ -24,12 +24,14 @@ export function renameMemberInThreads(context, memberId, memberName) {
   return updateWhere(context, 'threads', ['memberId', memberId], { memberName });
 }
 
-function anonymizeMessages(context, senderId) {
+/** Empties the messages whose `field` is `userId`. */
+function eraseMessages(context, field, userId) {
   const { db } = context;
-  return forEachPage(db.collection('messages').where('senderId', '==', senderId), (messages) => {
+  return forEachPage(db.collection('messages').where(field, '==', userId), (messages) => {
     const batch = db.batch();
-    for (const { id, photo } of messages) {
-      batch.update(db.collection('messages').doc(id), { senderId: null, text: '', photo: null });
+    for (const { id, senderId, photo } of messages) {
+      const changes = { senderId: senderId === userId ? null : senderId, text: '', photo: null };
+      batch.update(db.collection('messages').doc(id), changes);
       if (photo) deletePhoto(context, photo.id, batch);
     }
     for (const threadId of new Set(messages.map((message) => message.threadId))) {
@@ -49,7 +51,10 @@ function anonymizeMessages(context, senderId) {
 export async function anonymizeUserInThreads(context, userId) {
   const threadChanges = { memberName: null, isMemberDeleted: true, lastMessagePreview: '' };
   await updateWhere(context, 'threads', ['memberId', userId], threadChanges);
-  await anonymizeMessages(context, userId);
+  // The gym's replies to a member are emptied too, because they may name that member.
+  await eraseMessages(context, 'memberId', userId);
+  await eraseMessages(context, 'senderId', userId);
+  await updateWhere(context, 'reports', ['reportedUserId', userId], { reportedUserId: null, note: '' });
   await updateWhere(context, 'reports', ['reporterId', userId], { reporterId: null, note: '' });
   await context.db.collection('inboxes').doc(userId).delete();
 }

@@ -20,9 +20,11 @@ function MessageBubble({ message, isOwn, endsGroup, onSelect, onOpenPhoto }) {
 
   return (
     <View style={[styles.message, isOwn && styles.ownMessage]}>
-      {senderId === null && (
+      {!text && !photo && (
         <View style={[styles.bubble, styles.deletedBubble, tailStyle]}>
-          <Text tone="secondary">{t('messaging.deletedUser')}</Text>
+          <Text tone="secondary">
+            {senderId ? t('messaging.message.removed') : t('messaging.deletedUser')}
+          </Text>
         </View>
       )}
       {photo && (

@@ -83,7 +83,7 @@ const createStyles = (palette) => ({
     paddingVertical: SPACING.gap,
     paddingHorizontal: SPACING.md,
   },
-  selected: { backgroundColor: palette.surface },
+  selected: { backgroundColor: palette.isDark ? palette.surface : palette.tints.accent },
   line: { minHeight: 24 },
   time: { flexShrink: 0 },
   count: { marginStart: 'auto' },

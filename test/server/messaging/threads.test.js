@@ -149,18 +149,30 @@ test("a gym's new name reaches its threads", async () => {
   assert.equal((await thread.readThread()).gymName, 'Foundry East');
 });
 
-test("anonymizing removes the member's name, texts, photos and notes, and keeps the gym's messages", async () => {
+test("anonymizing removes the member's name, texts, photos and notes, and the gym's replies", async () => {
   const thread = await startThread();
   const { uid } = thread.member;
-  const { messageId } = await thread.sendAs('owner', 'Buy now');
+  const { messageId } = await thread.sendAs('owner', 'Buy now, Camila');
   await server.call('reportMessage', { messageId, reason: 'spam', note: 'From Camila' }, uid);
-  await thread.sendAs('member', 'Camila again', { imageBase64: await createImageBase64() });
+  const photoMessage = await thread.sendAs('member', 'Camila again', {
+    imageBase64: await createImageBase64(),
+  });
+  await gym.call('reportMessage', {
+    messageId: photoMessage.messageId,
+    reason: 'spam',
+    note: 'About Camila',
+  });
   await anonymizeUserInThreads(server.createContext(), uid);
 
   const messages = await thread.listMessages();
   assert.deepEqual(
-    messages.map(({ text }) => text),
-    ['', 'Welcome', 'Buy now', ''],
+    messages.map(({ senderId, text }) => [senderId, text]),
+    [
+      [null, ''],
+      [gym.owner.uid, ''],
+      [gym.owner.uid, ''],
+      [null, ''],
+    ],
   );
   assert.doesNotMatch(
     JSON.stringify([messages, await thread.readThread(), await server.list('reports')]),
