@@ -33,11 +33,11 @@ import VoidSheet from '../memberships/VoidSheet';
 import { STATE_TONES } from './transactionStyles';
 
 const REFUND_ICONS = { pending: 'time', succeeded: 'arrow-undo', failed: 'alert-circle' };
-const REFUND_TONES = { pending: 'warning', succeeded: 'info', failed: 'danger' };
+const REFUND_TONES = { pending: 'info', succeeded: 'warning', failed: 'danger' };
 
 function getNotice(transaction, today) {
   const { state, refunds, refundLimitMinor } = transaction;
-  if (state === 'pending') return { name: 'pending', tone: 'warning' };
+  if (state === 'pending') return { name: 'pending', tone: 'info' };
   if (state === 'failed') return { name: refunds.length > 0 ? 'rejected' : 'failed', tone: 'danger' };
   if (state === 'voided') return { name: 'voided', tone: 'info' };
   const isTooOld = refundLimitMinor > 0 && !isWithinRefundWindow(transaction, today);

@@ -16,7 +16,7 @@ export default function TransactionRow({ transaction, today, isSelected, onPress
   }
 
   function describeRefund() {
-    if (transaction.hasPendingRefund) return { tone: 'warning', text: t('books.refunds.pending') };
+    if (transaction.hasPendingRefund) return { tone: 'info', text: t('books.refunds.pending') };
     const lastStatus = transaction.refunds.at(-1)?.status;
     if (lastStatus === 'failed') return { tone: 'danger', text: t('books.refunds.failed') };
     if (lastStatus && state === 'failed') return { tone: 'secondary', text: t('books.refunds.succeeded') };

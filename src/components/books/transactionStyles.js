@@ -2,9 +2,9 @@ export const METHOD_ICONS = { cash: 'cash', card_online: 'card', other: 'wallet'
 
 export const STATE_TONES = {
   succeeded: 'success',
-  pending: 'warning',
+  pending: 'info',
   failed: 'danger',
-  partly_refunded: 'info',
-  refunded: 'info',
+  partly_refunded: 'warning',
+  refunded: 'warning',
   voided: 'neutral',
 };

@@ -6,7 +6,7 @@ import { ALL_TIME } from '../../../functions/domain/memberships/totals';
 import { IconButton, PagedList, Screen, SegmentedControl, SplitView } from '../../components';
 import RevenueCard from '../../components/books/RevenueCard';
 import TakingsBreakdown from '../../components/books/TakingsBreakdown';
-import TotalsTiles from '../../components/books/TotalsTiles';
+import TotalsCard from '../../components/books/TotalsCard';
 import TransactionDetail from '../../components/books/TransactionDetail';
 import TransactionFilters from '../../components/books/TransactionFilters';
 import TransactionRow from '../../components/books/TransactionRow';
@@ -70,7 +70,7 @@ export default function TransactionsScreen() {
   const breakdown = <TakingsBreakdown range={range} rangeLabel={rangeLabel} allTimeQuery={allTimeQuery} />;
   const header = (
     <>
-      <TotalsTiles
+      <TotalsCard
         today={today}
         allTimeQuery={allTimeQuery}
         onSelectPreset={(preset) => setFilters({ ...filters, dates: { preset } })}

@@ -1,0 +1,50 @@
+// Takings today, this month and in all, net of refunds. Each one sets the date filter.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Row, Text, Touchable } from '..';
+import { getMonth } from '../../../functions/domain/memberships/totals';
+import { MIN_TARGET } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import { useLiveDocument } from '../../hooks/useLiveQuery';
+import { useOwnerGym } from '../../hooks/useOwnerGym';
+import { hasTotals } from '../../hooks/useRangeTotals';
+import { getTotalsQuery } from '../../services/backend/books';
+
+export default function TotalsCard({ today, allTimeQuery, onSelectPreset }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const gym = useOwnerGym();
+  const todayQuery = useLiveDocument(getTotalsQuery(gym.id, today));
+  const monthQuery = useLiveDocument(getTotalsQuery(gym.id, getMonth(today)));
+
+  function renderTotal(preset, query, textProps) {
+    const amountMinor = query.data?.netMinor ?? 0;
+    return (
+      <Touchable onPress={() => onSelectPreset(preset)} style={styles.total}>
+        <Text weight="bold" {...textProps}>
+          {hasTotals(query) ? formatMoney(amountMinor, gym.currency, { trimZeros: true }) : '–'}
+        </Text>
+        <Text variant="caption" tone="secondary" align={textProps.align}>
+          {t(`books.ranges.${preset}`)}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        {renderTotal('today', todayQuery, { variant: 'headline', tone: 'accent' })}
+        <Column gap="xs" style={styles.periods}>
+          {renderTotal('thisMonth', monthQuery, { variant: 'heading', align: 'end' })}
+          {renderTotal('allTime', allTimeQuery, { variant: 'heading', align: 'end' })}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { minWidth: MIN_TARGET, minHeight: MIN_TARGET },
+  periods: { marginStart: 'auto' },
+});
