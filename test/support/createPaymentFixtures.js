@@ -38,7 +38,16 @@ export function createPaymentFixtures(server) {
     );
     const startDate = chosenStartDate ?? minStartDate;
     const expected = { totalMinor, currency: gym.currency, endDate: endDateFor(startDate, plan) };
-    return { gymId, planId, startDate, expected, returnUrl, qrToken: randomUUID(), requestId: randomUUID() };
+    const checkoutUrl = `${server.settings.appUrl}/checkout/${gymId}/${planId}`;
+    return {
+      gymId,
+      planId,
+      startDate,
+      expected,
+      returnUrl: checkoutUrl,
+      qrToken: randomUUID(),
+      requestId: randomUUID(),
+    };
   }
 
   async function startCheckout(gym, buyerId) {

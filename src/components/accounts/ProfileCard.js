@@ -41,7 +41,7 @@ export default function ProfileCard({ profile }) {
   ];
 
   return (
-    <Card>
+    <Card gap="gap">
       <Row gap="md">
         <Touchable
           label={t('accounts.profile.changePhoto')}

@@ -34,7 +34,7 @@ export default function WelcomeView({ isRequired = false, children }) {
       <Column align="center" gap="sm">
         <Logo size={72} />
         <Text variant="headline" align="center" isHeading>
-          {isRequired ? t('accounts.welcome.requiredTitle') : t('common.appName')}
+          {isRequired && !userId ? t('accounts.welcome.requiredTitle') : t('common.appName')}
         </Text>
         <Text tone="secondary" align="center">
           {t('accounts.welcome.tagline')}

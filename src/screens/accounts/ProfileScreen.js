@@ -63,7 +63,7 @@ export default function ProfileScreen() {
           <Notice message={errorMessage} />
         </>
       ) : (
-        <Card>
+        <Card gap="gap">
           <Text variant="title">{t('accounts.profile.guest')}</Text>
           <Text tone="secondary">{t('accounts.profile.guestHint')}</Text>
           <Button label={t('accounts.signIn')} onPress={() => openScreen('Welcome')} />
