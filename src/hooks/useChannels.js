@@ -1,8 +1,8 @@
 import { CHANNEL_ICONS } from '../constants/reminders';
 import { useCapabilities } from './useCapabilities';
 
-/** Returns the channels that the server can send by, the one that reaches most customers first. */
+/** Returns the server's channels, email first. Until they are known it returns all, as the server checks too. */
 export function useChannels() {
   const capabilities = useCapabilities();
-  return Object.keys(CHANNEL_ICONS).filter((channel) => capabilities[channel]);
+  return Object.keys(CHANNEL_ICONS).filter((channel) => !capabilities.isKnown || capabilities[channel]);
 }

@@ -6,6 +6,7 @@ import { audienceFormSchema, createOutreachFormSchema } from '../../functions/do
 import { AUDIENCE_TYPES } from '../../functions/domain/reminders/outreach';
 import { getOutreachPreviewQuery } from '../services/backend/reminders';
 import { useFetch } from './useFetch';
+import { useIsOnline } from './useIsOnline';
 import { useToday } from './useNow';
 import { useOwnerGym } from './useOwnerGym';
 import { useZodForm } from './useZodForm';
@@ -16,6 +17,7 @@ const PREVIEW_DEBOUNCE_MS = 300;
 
 /** Returns the server's preview of the audience. `isCurrent` is false while it describes earlier input. */
 function useOutreachPreview(gymId, { audience, channel, schedule }) {
+  const isOnline = useIsOnline();
   const parsedAudience = audienceFormSchema.safeParse(audience).data;
   const date = schedule.isLater ? schedule.date : null;
   const inputJson = JSON.stringify(
@@ -24,10 +26,11 @@ function useOutreachPreview(gymId, { audience, channel, schedule }) {
   const [debouncedJson] = useDebounce(inputJson, PREVIEW_DEBOUNCE_MS);
   const input = JSON.parse(debouncedJson);
   const preview = useFetch(input && getOutreachPreviewQuery(input));
-  return {
-    ...preview,
-    isCurrent: Boolean(preview.data) && inputJson === debouncedJson && !preview.isFetching,
-  };
+  const isCurrent = JSON.stringify(preview.data?.input) === inputJson;
+  // Offline, no new counts are coming to replace those of the earlier input.
+  return isCurrent || isOnline
+    ? { ...preview, isCurrent }
+    : { ...preview, isCurrent, data: null, status: 'offline' };
 }
 
 /** `initial` may hold an outreach's `audience`, `channel` and `template`. */

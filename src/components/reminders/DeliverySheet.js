@@ -1,11 +1,15 @@
 // One delivery with the text that was sent, and the way to the customer's record.
 import { useTranslation } from 'react-i18next';
 import { Button, Card, RowGroup, Sheet, Text } from '..';
+import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useOwnerGym } from '../../hooks/useOwnerGym';
 import DeliveryRow from './DeliveryRow';
 
 export default function DeliverySheet({ delivery, onClose }) {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const { timeZone } = useOwnerGym();
   const openScreen = useOpenScreen();
 
   function openCustomer() {
@@ -16,6 +20,7 @@ export default function DeliverySheet({ delivery, onClose }) {
   return (
     <Sheet
       title={t('reminders.delivery.title')}
+      subtitle={formatDateTime(delivery.settledAt ?? delivery.createdAt, timeZone)}
       onClose={onClose}
       footer={
         delivery.customerName && (

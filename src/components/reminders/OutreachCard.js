@@ -28,10 +28,7 @@ export default function OutreachCard({ outreach, isSelected, onPress }) {
               : formatAudience(audience)}
           </Text>
           <Text variant="caption" tone="secondary">
-            {t('reminders.pair', {
-              first: t(`reminders.channels.${channel}`),
-              second: formatDateTime(scheduledAt, timeZone, 'dayMonth'),
-            })}
+            {formatDateTime(scheduledAt, timeZone, 'dayMonth')}
           </Text>
         </Column>
         <Badge label={t(`reminders.statuses.${state}`)} tone={STATUS_TONES[state]} />
@@ -45,15 +42,17 @@ export default function OutreachCard({ outreach, isSelected, onPress }) {
       >
         {template}
       </Text>
-      {onPress && outcomes.length > 0 && (
-        <Row gap="md" isWrapping>
-          {outcomes.map((status) => (
+      <Row gap="md" isWrapping>
+        <Text variant="label" tone="secondary">
+          {t(`reminders.channels.${channel}`)}
+        </Text>
+        {onPress &&
+          outcomes.map((status) => (
             <Text key={status} variant="label" tone={STATUS_TONES[status]}>
               {t(`reminders.outcomeCounts.${status}`, { count: outreach[`${status}Count`] })}
             </Text>
           ))}
-        </Row>
-      )}
+      </Row>
     </Card>
   );
 }

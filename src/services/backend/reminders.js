@@ -71,7 +71,7 @@ export function getReminderCountsQuery(gymId, version) {
 export function getOutreachPreviewQuery(input) {
   return {
     key: ['outreachPreview', input],
-    fetch: (backend) => backend.callEndpoint('previewOutreach', input),
+    fetch: async (backend) => ({ ...(await backend.callEndpoint('previewOutreach', input)), input }),
     keepPrevious: true,
   };
 }
