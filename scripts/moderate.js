@@ -11,7 +11,7 @@ import {
   restoreGym,
   suspendGym,
 } from '../functions/messaging/moderation.js';
-import { readPhotoBytes } from '../functions/photos/photoStore.js';
+import { readPhotoFile } from '../functions/photos/photoStore.js';
 
 const USAGE = `Usage: node scripts/moderate.js --project PROJECT_ID COMMAND
 
@@ -31,9 +31,9 @@ async function printReports(context) {
 }
 
 async function savePhoto(context, photoId) {
-  const bytes = await readPhotoBytes(context, photoId, 'full');
-  if (!bytes) throw new Error(`No photo with photoId=${photoId}`);
-  await writeFile(`${photoId}.jpg`, bytes);
+  const file = await readPhotoFile(context, photoId, 'full');
+  if (!file) throw new Error(`No photo with photoId=${photoId}`);
+  await writeFile(`${photoId}.jpg`, file.bytes);
 }
 
 const COMMANDS_WITH_ID = new Map([
