@@ -26,16 +26,12 @@ export function listCountryOptions(language) {
     .sort((first, second) => collator.compare(first.label, second.label));
 }
 
-export function formatCurrencyName(currency) {
-  return `${currency} · ${currencies[currency].native}`;
-}
-
 /** Lists each country's main currency, which leaves out ISO 4217's funds and metals. */
 export function listCurrencyOptions() {
   const codes = new Set(Object.keys(countries).map(getCountryCurrency).filter(Boolean));
   return [...codes].sort().map((currency) => {
     const { name, native } = currencies[currency];
-    return { value: currency, label: formatCurrencyName(currency), hint: name === native ? undefined : name };
+    return { value: currency, label: `${currency} · ${native}`, hint: name === native ? undefined : name };
   });
 }
 

@@ -38,7 +38,7 @@ export default function WeeklyHoursField({ value: hours, onChange, error }) {
 
   return (
     <>
-      <ChipRow isWrapping>
+      <ChipRow>
         {Object.entries(DAY_GROUPS).map(([groupId, days]) => (
           <Chip
             key={groupId}

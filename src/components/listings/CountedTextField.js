@@ -7,5 +7,5 @@ export default function CountedTextField({ maxLength, value, ...fieldProps }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const hint = t('listings.textLength', { length: formatNumber(value.length), max: formatNumber(maxLength) });
-  return <TextField multiline value={value} hint={hint} inputStyle={{ minHeight: 160 }} {...fieldProps} />;
+  return <TextField multiline value={value} hint={hint} inputStyle={{ minHeight: 220 }} {...fieldProps} />;
 }
