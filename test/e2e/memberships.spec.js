@@ -90,11 +90,7 @@ test('an owner changes a plan with credit, then voids the change', async ({ serv
   await expect(page.getByRole('group', { name: 'Monthly' })).toContainText('15 Feb – 14 Mar');
 });
 
-test('a sale whose reply is lost is recorded once when it is sent again', async ({
-  server,
-  openApp,
-  consoleErrors,
-}) => {
+test('a sale whose reply is lost is recorded once when it is sent again', async ({ server, openApp }) => {
   const { gym, path } = await createMarchCustomer(server);
   const page = await openApp(gym.owner, path);
   async function dropReply(route) {
@@ -106,8 +102,6 @@ test('a sale whose reply is lost is recorded once when it is sent again', async 
   await getButton(page, 'Renew').click();
   await getButton(page, 'Record sale').click();
   await expect(page.getByRole('alert')).toBeVisible();
-  // The browser logs the aborted request.
-  consoleErrors.length = 0;
   await getButton(page, 'Record sale').click();
 
   await expect(page.getByText('Sale recorded')).toBeVisible();
@@ -140,6 +134,8 @@ test('a refund is disabled offline and keeps its amount until the connection ret
   await sheet.getByLabel('Amount to refund').fill('20');
   await expect(sheet).toContainText('Your takings go down by $20.00.');
 
+  // After a failed request, the Firestore SDK tests connectivity by loading this image.
+  await page.route(/cleardot\.gif/, (route) => route.abort());
   await page.context().setOffline(true);
   await expect(sheet).toContainText("You're offline");
   await expect(getButton(sheet, 'Refund')).toBeDisabled();
