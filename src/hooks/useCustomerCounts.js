@@ -10,7 +10,7 @@ import { useFetch } from './useFetch';
 import { useLiveList } from './useLiveQuery';
 import { useOwnerGym } from './useOwnerGym';
 
-const DEBOUNCE_MS = 300;
+const DEBOUNCE_MS = 500;
 
 /**
  * Returns `{ filterCounts, tagCounts }`. Firestore cannot listen to a count, so they are fetched again when
@@ -19,13 +19,21 @@ const DEBOUNCE_MS = 300;
 export function useCustomerCounts() {
   const gym = useOwnerGym();
   const isFocused = useIsFocused();
-  const { data: filterCounts, retry: refetchFilterCounts } = useFetch(getFilterCountsQuery(gym.id));
-  const { data: tagCounts, retry: refetchTagCounts } = useFetch(getTagCountsQuery(gym.id));
-  const [lastModified] = useLiveList(getLastModifiedCustomerQuery(gym.id)).data;
-  const [modifiedAt] = useDebounce(lastModified?.modifiedAt, DEBOUNCE_MS);
+  const { data, isLive } = useLiveList(getLastModifiedCustomerQuery(gym.id));
+  const [modifiedAt] = useDebounce(isLive ? (data[0]?.modifiedAt ?? 0) : null, DEBOUNCE_MS, {
+    leading: true,
+  });
+  // Waiting for the listener keeps its first snapshot from causing a second fetch.
+  const isListening = modifiedAt !== null;
+  const { data: filterCounts, retry: refetchFilterCounts } = useFetch(
+    isListening ? getFilterCountsQuery(gym.id) : null,
+  );
+  const { data: tagCounts, retry: refetchTagCounts } = useFetch(
+    isListening ? getTagCountsQuery(gym.id) : null,
+  );
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isFocused || modifiedAt === null) return;
     refetchFilterCounts();
     refetchTagCounts();
   }, [isFocused, modifiedAt, refetchFilterCounts, refetchTagCounts]);
