@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { listQueryKeys, matchesSearch } from '../../functions/domain/customers/search';
+import { getQueryKey, matchesSearch } from '../../functions/domain/customers/search';
 import { getCustomerSearchQuery } from '../services/backend/customers';
 import { useLiveList } from './useLiveQuery';
 import { useOwnerGym } from './useOwnerGym';
@@ -11,8 +11,8 @@ const DEBOUNCE_MS = 120;
 export function useCustomerSearch(text) {
   const gym = useOwnerGym();
   const [queriedText] = useDebounce(text, DEBOUNCE_MS);
-  const queryKeys = listQueryKeys(queriedText);
-  const list = useLiveList(queryKeys.length > 0 ? getCustomerSearchQuery(gym.id, queryKeys) : null);
+  const queryKey = getQueryKey(queriedText);
+  const list = useLiveList(queryKey && getCustomerSearchQuery(gym.id, queryKey));
 
   // While the next query loads, the previous candidates are narrowed locally, so the list does not flash.
   const [candidates, setCandidates] = useState(list.data);

@@ -23,7 +23,7 @@ export function useDuplicateCustomers({ id, name, phone, email }) {
   return (data ?? [])
     .map((customer) => ({
       customer,
-      field: Object.keys(keysByField).find((field) => customer.searchKeys.includes(keysByField[field])),
+      field: Object.keys(keysByField).find((field) => customer.searchKeys.exact.includes(keysByField[field])),
     }))
     .filter(({ customer, field }) => field && customer.id !== id);
 }

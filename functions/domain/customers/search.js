@@ -1,14 +1,15 @@
-// Firestore has no text search, so each customer stores `searchKeys`. A query matches any of
-// listQueryKeys(text), which selects a small superset, and matchesSearch() makes the result exact.
+// Firestore has no text search, so each customer stores `searchKeys`, a short list per kind of key. A query
+// for getQueryKey(text) selects a small superset, and matchesSearch() makes the result exact.
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { listPrefixes, normalizeSearchText } from '../searchText.js';
 import { getArchivedTagKey, getTagKey } from './tags.js';
 
-const WORD_KEY_LENGTH = 12;
+const WORD_KEY_LENGTH = 8;
 const PAIR_KEY_LENGTH = 4;
-const EMAIL_KEY_LENGTH = 20;
 // A phone number is stored as all its digit runs of these lengths, longest first.
-const DIGIT_RUN_LENGTHS = [7, 4, 3];
+const DIGIT_RUN_LENGTHS = [7, 4];
+// Up to this many digits match only the start of a number; exactly this many also match its end.
+const SHORT_RUN_LENGTH = 3;
 // Thai, kana, Han and Hangul names are written with or without spaces.
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff]/;
 const ARABIC_ARTICLE = /^ال(?=..)/;
@@ -19,6 +20,10 @@ function splitWords(text) {
 
 function truncateText(text, maxLength) {
   return [...text].slice(0, maxLength).join('');
+}
+
+function sortLongestFirst(words) {
+  return [...words].sort((first, second) => second.length - first.length);
 }
 
 function getPairKey(firstPrefix, secondPrefix) {
@@ -37,17 +42,17 @@ function listUnspacedSuffixes(name) {
   return characters.map((_character, index) => characters.slice(index).join(''));
 }
 
-function listNameKeys(name) {
-  const words = listNameWords(name);
+/** Returns the words before the @ of an email address, or all words of other `text`. */
+function splitLocalWords(text) {
+  return splitWords(text.split('@')[0]);
+}
+
+function listPairKeys(words) {
   const prefixesByWord = words.map((word) => listPrefixes(word, PAIR_KEY_LENGTH));
-  const pairKeys = prefixesByWord.flatMap((prefixes, index) => {
+  return prefixesByWord.flatMap((prefixes, index) => {
     const laterPrefixes = prefixesByWord.slice(index + 1).flat();
     return prefixes.flatMap((prefix) => laterPrefixes.map((laterPrefix) => getPairKey(prefix, laterPrefix)));
   });
-  const wordKeys = [...words, ...listUnspacedSuffixes(name)].flatMap((word) =>
-    listPrefixes(word, WORD_KEY_LENGTH),
-  );
-  return [...wordKeys, ...pairKeys];
 }
 
 /** Returns the digits of an E.164 `phone` as dialled from abroad and at home. */
@@ -63,7 +68,7 @@ function listDigitKeys(digits) {
       digits.slice(index, index + length),
     ),
   );
-  return [...listPrefixes(digits, DIGIT_RUN_LENGTHS.at(-1)), ...runs];
+  return [...listPrefixes(digits, SHORT_RUN_LENGTH), digits.slice(-SHORT_RUN_LENGTH), ...runs];
 }
 
 /** Returns the keys that two records of one person are likely to share, by field. */
@@ -71,50 +76,50 @@ export function getDuplicateKeys({ name, phone, email }) {
   const sortedName = splitWords(name ?? '')
     .sort()
     .join(' ');
-  const entries = Object.entries({ phone, email, name: sortedName }).filter(([, value]) => value);
-  return Object.fromEntries(entries.map(([field, value]) => [field, `=${value}`]));
+  return Object.fromEntries(Object.entries({ phone, email, name: sortedName }).filter(([, value]) => value));
 }
 
 /** Returns the derived fields by which customers are searched, sorted by name and filtered by tag. */
 export function getSearchFields(customer) {
   const { name, phone, email, tags, archivedAt } = customer;
-  const searchKeys = new Set([
-    ...listNameKeys(name),
-    ...listPhoneSpellings(phone).flatMap(listDigitKeys),
-    ...listPrefixes(email ?? '', EMAIL_KEY_LENGTH),
-    ...Object.values(getDuplicateKeys(customer)),
-  ]);
+  const nameWords = listNameWords(name);
+  const emailWords = splitLocalWords(email ?? '');
+  const words = [...nameWords, ...listUnspacedSuffixes(name), ...emailWords];
   return {
     sortName: normalizeSearchText(name),
-    searchKeys: [...searchKeys],
+    searchKeys: {
+      word: [...new Set(words.flatMap((word) => listPrefixes(word, WORD_KEY_LENGTH)))],
+      pair: [...new Set([nameWords, emailWords].flatMap(listPairKeys))],
+      phone: [...new Set(listPhoneSpellings(phone).flatMap(listDigitKeys))],
+      exact: Object.values(getDuplicateKeys(customer)),
+    },
     tagKeys: tags.map(archivedAt ? getArchivedTagKey : getTagKey),
   };
 }
 
 function parseSearchText(text) {
-  const words = splitWords(text);
+  const words = splitLocalWords(text);
   const joinedWords = words.join('');
   return {
     words: UNSPACED_SCRIPT.test(joinedWords) ? [joinedWords] : words,
-    digits: /^\d+$/.test(joinedWords) ? joinedWords : null,
+    digits: /^\d+$/.test(joinedWords) && !text.includes('@') ? joinedWords : null,
     emailPrefix: text.trim().toLowerCase(),
   };
 }
 
-/** Returns the keys to query with `array-contains-any`. The list is empty if `text` has no letter or digit. */
-export function listQueryKeys(text) {
-  const { words, digits, emailPrefix } = parseSearchText(text);
-  if (words.length === 0) return [];
-  const [longestWord, secondWord] = [...words].sort((first, second) => second.length - first.length);
-  const nameKey = secondWord
-    ? getPairKey(truncateText(longestWord, PAIR_KEY_LENGTH), truncateText(secondWord, PAIR_KEY_LENGTH))
-    : truncateText(longestWord, WORD_KEY_LENGTH);
-  const keys = new Set([nameKey, truncateText(emailPrefix, EMAIL_KEY_LENGTH)]);
+/** Returns `{ kind, key }` to look up in `searchKeys[kind]`, or null if `text` has no letter or digit. */
+export function getQueryKey(text) {
+  const { words, digits } = parseSearchText(text);
+  if (words.length === 0) return null;
   if (digits) {
     const runLength = DIGIT_RUN_LENGTHS.find((length) => length <= digits.length) ?? digits.length;
-    keys.add(digits.slice(-runLength));
+    return { kind: 'phone', key: digits.slice(-runLength) };
   }
-  return [...keys];
+  if (words.length === 1) return { kind: 'word', key: truncateText(words[0], WORD_KEY_LENGTH) };
+  const [firstPrefix, secondPrefix] = sortLongestFirst(words).map((word) =>
+    truncateText(word, PAIR_KEY_LENGTH),
+  );
+  return { kind: 'pair', key: getPairKey(firstPrefix, secondPrefix) };
 }
 
 /** Returns whether each of `searchWords` starts a different word of `name`. */
@@ -124,8 +129,7 @@ function matchesName(name, searchWords) {
     ...(searchWords.length === 1 ? listUnspacedSuffixes(name) : []),
   ];
   // Longest first, so that "m mar" does not spend "maria" on "m".
-  const sortedWords = [...searchWords].sort((first, second) => second.length - first.length);
-  for (const searchWord of sortedWords) {
+  for (const searchWord of sortLongestFirst(searchWords)) {
     const index = unusedWords.findIndex((word) => word.startsWith(searchWord));
     if (index === -1) return false;
     unusedWords.splice(index, 1);
@@ -136,8 +140,8 @@ function matchesName(name, searchWords) {
 function matchesPhone(phone, digits) {
   if (!phone || !digits) return false;
   const spellings = listPhoneSpellings(phone);
-  if (digits.length < DIGIT_RUN_LENGTHS.at(-1))
-    return spellings.some((spelling) => spelling.startsWith(digits));
+  if (digits.length === SHORT_RUN_LENGTH && phone.endsWith(digits)) return true;
+  if (digits.length <= SHORT_RUN_LENGTH) return spellings.some((spelling) => spelling.startsWith(digits));
   return [...spellings, phone.replace('+', '00')].some((spelling) => spelling.includes(digits));
 }
 

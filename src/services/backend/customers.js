@@ -44,27 +44,26 @@ export function getLastModifiedCustomerQuery(gymId) {
   };
 }
 
-/** `queryKeys` is a non-empty result of listQueryKeys(). */
-export function getCustomerSearchQuery(gymId, queryKeys) {
+/** Takes a result of getQueryKey(). */
+export function getCustomerSearchQuery(gymId, { kind, key }) {
   return {
-    key: ['customerSearch', gymId, queryKeys],
+    key: ['customerSearch', gymId, kind, key],
     build: (db) =>
-      buildCustomersQuery(
-        db,
-        gymId,
-        where('searchKeys', 'array-contains-any', queryKeys),
-        orderBy('sortName'),
-      ),
+      buildCustomersQuery(db, gymId, where(`searchKeys.${kind}`, 'array-contains', key), orderBy('sortName')),
     pageSize: CUSTOMER_PAGE_SIZE,
   };
 }
 
 /** `duplicateKeys` holds the values of getDuplicateKeys(). */
 export function getDuplicatesQuery(gymId, duplicateKeys) {
-  const { build } = getCustomerSearchQuery(gymId, duplicateKeys);
+  const constraints = [
+    where('searchKeys.exact', 'array-contains-any', duplicateKeys),
+    orderBy('sortName'),
+    limit(MAX_DUPLICATES),
+  ];
   return {
     key: ['customerDuplicates', gymId, duplicateKeys],
-    fetch: (backend) => backend.fetchDocuments(query(build(backend.db), limit(MAX_DUPLICATES))),
+    fetch: (backend) => backend.fetchDocuments(buildCustomersQuery(backend.db, gymId, ...constraints)),
     keepPrevious: true,
   };
 }

@@ -5,7 +5,7 @@ import { EMPTY_CUSTOMER_DETAILS } from '../../../functions/domain/customers/deta
 import {
   getDuplicateKeys,
   getSearchFields,
-  listQueryKeys,
+  getQueryKey,
   matchesSearch,
 } from '../../../functions/domain/customers/search.js';
 
@@ -15,7 +15,10 @@ const PROPERTY_OPTIONS = { seed: 4, numRuns: 300 };
 function isFound(details, text) {
   const customer = { ...EMPTY_CUSTOMER_DETAILS, name: 'Zed', ...details };
   const { searchKeys } = getSearchFields(customer);
-  return listQueryKeys(text).some((key) => searchKeys.includes(key)) && matchesSearch(customer, text);
+  const queryKey = getQueryKey(text);
+  return (
+    queryKey !== null && searchKeys[queryKey.kind].includes(queryKey.key) && matchesSearch(customer, text)
+  );
 }
 
 describe('customer search', () => {
@@ -35,7 +38,8 @@ describe('customer search', () => {
       { phone: '+12025550143' },
       ['2025550143', '(202) 555', '0143', '+1 202-555-0143', '555-01', '20', '٠١٤٣'],
     ],
-    [{ phone: '+4915123456789' }, ['0151 234', '0049 151 23456789', '151', '789']],
+    [{ email: '84521@example.com' }, ['84521@ex']],
+    [{ phone: '+4915123456789' }, ['0151 234', '0049 151 23456789', '1512', '789']],
     [{ email: 'amara.okafor+gym@example.com' }, ['amara', 'Amara.Ok', 'amara.okafor+gym@example.com']],
   ];
   for (const [details, texts] of matchingCases) {
@@ -69,7 +73,11 @@ describe('customer search', () => {
   });
 
   it('stores no keys for an erased customer', () => {
-    assert.deepEqual(getSearchFields(EMPTY_CUSTOMER_DETAILS), { sortName: '', searchKeys: [], tagKeys: [] });
+    assert.deepEqual(getSearchFields(EMPTY_CUSTOMER_DETAILS), {
+      sortName: '',
+      searchKeys: { word: [], pair: [], phone: [], exact: [] },
+      tagKeys: [],
+    });
   });
 
   it('gives a name the same duplicate key in any word order, case or accents', () => {

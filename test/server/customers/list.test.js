@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
-import { getDuplicateKeys, listQueryKeys } from '../../../functions/domain/customers/search.js';
+import { getDuplicateKeys, getQueryKey } from '../../../functions/domain/customers/search.js';
 import {
   getCustomerEventsQuery,
   getCustomerListQuery,
@@ -18,7 +18,7 @@ const server = await createTestServer();
 describe('the customer list on 1 March', () => {
   let gym;
   let joseId;
-  const searchNames = (text) => gym.listNames(getCustomerSearchQuery(gym.gymId, listQueryKeys(text)));
+  const searchNames = (text) => gym.listNames(getCustomerSearchQuery(gym.gymId, getQueryKey(text)));
 
   before(async () => {
     gym = await createCustomerGym(server);
@@ -41,6 +41,7 @@ describe('the customer list on 1 March', () => {
     jose: 'José Márquez',
     bjorn: 'Bjørn Lund',
     lukasz: 'Łukasz Nowak',
+    'marquez j': 'José Márquez',
     marq: 'José Márquez',
     2025550143: 'José Márquez',
     '(202) 555': 'José Márquez',
