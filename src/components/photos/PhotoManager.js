@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { Button, Notice, Row, RowGroup, Text } from '..';
+import { Button, DirectionView, Notice, Row, RowGroup, Text } from '..';
 import { MAX_GYM_PHOTOS } from '../../../functions/domain/photos/photoLimits';
 import { SPACING } from '../../constants/theme';
 import { useGymPhotoUploads } from '../../hooks/useGymPhotoUploads';
@@ -72,19 +72,22 @@ export default function PhotoManager({ scrollRef }) {
           <Text variant="caption" tone="secondary">
             {t('photos.gridHint', { number: photos.length, max: MAX_GYM_PHOTOS })}
           </Text>
-          <Sortable.Grid
-            data={photos}
-            columns={isWide ? 3 : 2}
-            rowGap={SPACING.sm}
-            columnGap={SPACING.sm}
-            scrollableRef={scrollRef}
-            sortEnabled={isOnline && !reordering.isBusy}
-            hapticsEnabled
-            onDragEnd={({ fromIndex, toIndex }) => reordering.moveToIndex(fromIndex, toIndex)}
-            renderItem={({ item, index }) => (
-              <PhotoTile photo={item} index={index} onEdit={() => editPhoto(item)} />
-            )}
-          />
+          {/* The grid positions its items from the left edge in every language. */}
+          <DirectionView direction="ltr">
+            <Sortable.Grid
+              data={photos}
+              columns={isWide ? 3 : 2}
+              rowGap={SPACING.sm}
+              columnGap={SPACING.sm}
+              scrollableRef={scrollRef}
+              sortEnabled={isOnline && !reordering.isBusy}
+              hapticsEnabled
+              onDragEnd={({ fromIndex, toIndex }) => reordering.moveToIndex(fromIndex, toIndex)}
+              renderItem={({ item, index }) => (
+                <PhotoTile photo={item} index={index} onEdit={() => editPhoto(item)} />
+              )}
+            />
+          </DirectionView>
         </>
       )}
       {editedPhoto && (
