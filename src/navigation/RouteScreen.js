@@ -1,5 +1,5 @@
 // Renders one entry of the route table: checks its access, loads its code and contains its crashes.
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { QueryState, Screen } from '../components';
 import CrashBoundary from '../components/CrashBoundary';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -9,7 +9,9 @@ import AccessGate from './AccessGate';
 function LazyScreen({ definition, ...screenProps }) {
   const isOnline = useIsOnline();
   const { data, error, refetch } = useQuery({
-    queryKey: ['screen', definition.name],
+    // Including isOnline repeats a failed download on reconnect.
+    queryKey: ['screen', definition.name, isOnline],
+    placeholderData: keepPreviousData,
     queryFn: definition.load,
     staleTime: Infinity,
     gcTime: Infinity,
