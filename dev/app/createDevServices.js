@@ -1,6 +1,3 @@
-import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
 import { createBackend } from '../../src/services/backend/createBackend';
 import { createFirebase } from '../../src/services/backend/createFirebase';
 import deviceLocation from '../../src/services/device/location';
@@ -8,6 +5,7 @@ import { usePreferences } from '../../src/stores/preferences';
 import austinLocation from '../standIns/austinLocation';
 import { createLocalPush } from '../standIns/createLocalPush';
 import DrawnMapView from '../standIns/DrawnMapView';
+import { connectEmulators } from './connectEmulators';
 import { createDevClock } from './createDevClock';
 
 // `npm run dev` sets the variable. The web export is served by the dev server itself, on any port.
@@ -15,9 +13,7 @@ const devServerUrl = process.env.EXPO_PUBLIC_DEV_SERVER_URL ?? globalThis.locati
 
 function connectBackend({ projectId, host, ports }) {
   const firebase = createFirebase({ projectId, apiKey: 'emulator' });
-  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(firebase.db, host, ports.firestore);
-  connectFunctionsEmulator(firebase.functions, host, ports.functions);
+  connectEmulators(firebase, { host, ports });
   return createBackend(firebase);
 }
 

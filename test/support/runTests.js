@@ -6,6 +6,7 @@ import { listFiles } from '../../dev/stack/files.js';
 import { runCommand, runPackageScript, runProcess, SetupError } from '../../dev/stack/processes.js';
 import { findChromium } from './browser/chromium.js';
 import { INDEX_USAGE_DIRECTORY } from './indexUsage.js';
+import { runScreenTests } from './runScreenTests.js';
 
 const FILE_TIMEOUT_MS = 300_000;
 
@@ -38,7 +39,7 @@ const LAYERS = {
   domain: { run: (runnerArguments) => runNodeTests('test/domain', runnerArguments) },
   rules: { needsEmulators: true, run: (runnerArguments) => runNodeTests('test/rules', runnerArguments) },
   server: { needsEmulators: true, run: (runnerArguments) => runNodeTests('test/server', runnerArguments) },
-  screens: { run: (runnerArguments) => runPackageScript('jest/bin/jest', runnerArguments) },
+  screens: { needsEmulators: true, needsFunctions: true, run: runScreenTests },
   e2e: { needsEmulators: true, needsFunctions: true, run: runPlaywright },
   // Last, because it checks the queries that the other layers recorded.
   indexes: { run: (runnerArguments) => runNodeTests('test/indexes', runnerArguments) },

@@ -4,7 +4,7 @@ import { acquireStack } from '../../dev/stack/acquireStack.js';
 import { importDefault, listModules } from '../../dev/stack/files.js';
 import { runCommand, SetupError } from '../../dev/stack/processes.js';
 import { launchApp } from './browser/launchApp.js';
-import { loadDemoData } from './tour/loadDemoData.js';
+import { loadDemoData } from './loadDemoData.js';
 import { visitStop } from './tour/visitStop.js';
 
 const MAX_PHONE_WIDTH = 600;

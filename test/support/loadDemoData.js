@@ -1,10 +1,10 @@
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { runSeed } from '../../../dev/seed/runSeed.js';
-import { clearProject } from '../../../dev/stack/emulatorApi.js';
-import { hashFiles } from '../../../dev/stack/files.js';
-import { hasSnapshot, restoreSnapshot, saveSnapshot } from '../../../dev/stack/snapshots.js';
-import { getCurrentStack, PROJECT_ID } from '../../../dev/stack/stackConfig.js';
+import { runSeed } from '../../dev/seed/runSeed.js';
+import { clearProject } from '../../dev/stack/emulatorApi.js';
+import { hashFiles } from '../../dev/stack/files.js';
+import { hasSnapshot, restoreSnapshot, saveSnapshot } from '../../dev/stack/snapshots.js';
+import { getCurrentStack, PROJECT_ID } from '../../dev/stack/stackConfig.js';
 
 // A Thursday afternoon in Austin, so that every run shows the same open gyms and the same day at the desk.
 const DEMO_INSTANT = Date.parse('2027-03-11T19:30:00Z');

@@ -1,0 +1,33 @@
+// Run through `npm run test:screens`, which starts the emulators and loads the demo data.
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+];
+
+function createProject(platform) {
+  const babelOptions = {
+    caller: { name: 'metro', bundler: 'metro', platform },
+    // The route table loads screens with import(), which Jest's CommonJS runtime cannot run.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/screens'],
+    testEnvironment: '<rootDir>/test/screens/support/environment.cjs',
+    setupFilesAfterEnv: ['<rootDir>/test/screens/support/mockNativeModules.js'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/@react-native/babel-preset/',
+      '/plugin/',
+    ],
+  };
+}
+
+export default { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000, verbose: true };

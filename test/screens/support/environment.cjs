@@ -1,0 +1,17 @@
+// React Native's Jest environment, with the Node build of the Firebase SDK loaded outside its sandbox.
+// There the SDK has real sockets, so the screens read the emulators under the real rules.
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+const firebaseModules = {
+  app: require('firebase/app'),
+  auth: require('firebase/auth'),
+  firestore: require('firebase/firestore'),
+  functions: require('firebase/functions'),
+};
+
+module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.firebaseModules = firebaseModules;
+  }
+};
