@@ -30,4 +30,10 @@ function createProject(platform) {
   };
 }
 
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000, verbose: true };
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 180_000,
+  verbose: true,
+  // The Firebase SDK runs outside the sandbox, where Jest cannot clear its idle timers.
+  forceExit: true,
+};

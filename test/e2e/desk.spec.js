@@ -1,5 +1,6 @@
 import QRCode from 'qrcode';
 import { setCameraImage } from '../support/browser/fakeCamera.js';
+import { createPaymentFixtures } from '../support/createPaymentFixtures.js';
 import { linkAccount, sellPass } from '../support/deskFixtures.js';
 import { expect, test } from '../support/playwright.js';
 
@@ -152,4 +153,31 @@ test('a printed pass scans until it is reissued', async ({ server, openApp }) =>
 
   await page.goto('/scan');
   await expect(getResult(page)).toContainText("This code isn't a valid pass for your gym.");
+});
+
+test("renewing from Today takes 2 taps and updates the day's figures", async ({ server, openApp }) => {
+  const gym = await server.createGym();
+  await sellPass(gym, 'Noah Brandt', { startDate: '2027-02-03' });
+  const page = await openApp(gym.owner, '/operations');
+  await expect(page.getByText('Ends tomorrow')).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 expiring' })).toBeVisible();
+
+  await getButton(page, 'Renew Noah Brandt').click();
+  await getButton(page, 'Record sale').click();
+  await expect(page.getByRole('button', { name: '0 expiring' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '$98 taken today' })).toBeVisible();
+});
+
+test('a pass leads to its receipt and to online renewal', async ({ server, openApp }) => {
+  const gym = await createPaymentFixtures(server).createOnlineGym();
+  const member = await server.createUser();
+  const { customerId, membershipId } = await sellPass(gym, 'Camila Reyes', { startDate: '2027-02-05' });
+  await linkAccount(server, gym, customerId, member);
+  const page = await openApp(member, `/pass/${membershipId}`);
+
+  await getButton(page, 'Receipts').click();
+  await expect(page.getByText('This payment')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Renew').click();
+  await expect(page).toHaveURL(`/checkout/${gym.gymId}/${gym.planId}`);
 });

@@ -22,6 +22,8 @@ function selectLogin({ name, access }) {
   return isOwnerScreen ? fixture.logins.owner : fixture.logins.member;
 }
 
+// Transpiling a screen blocks the event loop for long enough to break an idle connection, so it goes first.
+beforeAll(() => Promise.all(ROUTES.map((route) => route.load())));
 afterEach(() => console.error.mockRestore());
 
 test.each(ROUTES)('$name renders the demo data', async (route) => {

@@ -19,6 +19,7 @@ async function readRouteParams(server, demo) {
       .join(','),
     planId: demo.planIds.dayPass,
     outreachId: outreach?.id,
+    code: 'unknown-code',
     section: 'hours',
   };
 }

@@ -25,6 +25,8 @@ export default function OperationsScreen() {
   const gym = useOwnerGym();
   const today = useToday(gym.timeZone);
   const desk = useDesk();
+  // On a phone, the matches need all the room above the keyboard.
+  const isSearchOnly = desk.isSearching && !isWide;
   const totalsQuery = useLiveDocument(getTotalsQuery(gym.id, today));
   const expiringQuery = useLiveList(getExpiringQuery(gym.id));
   // The day's document does not exist before its first check-in or payment.
@@ -43,7 +45,7 @@ export default function OperationsScreen() {
     >
       <TwoColumns>
         <>
-          <TodayVisitsCard totals={totals} />
+          {!isSearchOnly && <TodayVisitsCard totals={totals} />}
           <CheckInDesk
             desk={desk}
             searchAccessory={
@@ -57,7 +59,7 @@ export default function OperationsScreen() {
             </>
           )}
         </>
-        {(isWide || !desk.isSearching) && <ArrivalsSection today={today} />}
+        {!isSearchOnly && <ArrivalsSection today={today} />}
       </TwoColumns>
     </Screen>
   );

@@ -15,7 +15,8 @@ const WIDE_HEIGHT_FRACTION = 0.6;
 
 export default function ScannerScreen() {
   const { t } = useTranslation();
-  const heightFraction = useIsWide() ? WIDE_HEIGHT_FRACTION : PHONE_HEIGHT_FRACTION;
+  const isWide = useIsWide();
+  const heightFraction = isWide ? WIDE_HEIGHT_FRACTION : PHONE_HEIGHT_FRACTION;
   const { height } = useWindowDimensions();
   const desk = useDesk();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -23,11 +24,13 @@ export default function ScannerScreen() {
   return (
     <Screen title={t('desk.scanner.title')} width="wide">
       <TwoColumns>
-        <QrScanner
-          height={height * heightFraction}
-          isPaused={desk.remedy !== null}
-          onScan={(qrToken) => desk.checkIn({ qrToken })}
-        />
+        {(isWide || !desk.isSearching) && (
+          <QrScanner
+            height={height * heightFraction}
+            isPaused={desk.remedy !== null}
+            onScan={(qrToken) => desk.checkIn({ qrToken })}
+          />
+        )}
         <>
           <CheckInDesk desk={desk} />
           {!desk.attempt && !desk.isSearching && (

@@ -1,11 +1,16 @@
 // React Native's Jest environment, with the Node build of the Firebase SDK loaded outside its sandbox.
 // There the SDK has real sockets, so the screens read the emulators under the real rules.
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const firestore = require('firebase/firestore');
+
+// The SDK refuses an object literal from the sandbox, whose prototype differs from its own.
+const setDoc = (reference, data, ...options) =>
+  firestore.setDoc(reference, structuredClone(data), ...options);
 
 const firebaseModules = {
   app: require('firebase/app'),
   auth: require('firebase/auth'),
-  firestore: require('firebase/firestore'),
+  firestore: { ...firestore, setDoc },
   functions: require('firebase/functions'),
 };
 
