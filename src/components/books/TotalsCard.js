@@ -35,7 +35,7 @@ export default function TotalsCard({ today, allTimeQuery, onSelectPreset }) {
     <Card>
       <Row justify="space-between" isWrapping>
         {renderTotal('today', todayQuery, { variant: 'headline', tone: 'accent' })}
-        <Column gap="xs" style={styles.periods}>
+        <Column gap="sm" style={styles.periods}>
           {renderTotal('thisMonth', monthQuery, { variant: 'heading', align: 'end' })}
           {renderTotal('allTime', allTimeQuery, { variant: 'heading', align: 'end' })}
         </Column>

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Checkbox, SelectField, Sheet } from '..';
+import { SPACING } from '../../constants/theme';
 import { assignColumn, IMPORT_FIELDS } from '../../utils/importReader/columns';
 import {
   createLayout,
@@ -65,6 +66,7 @@ export default function ColumnsSheet({ rows, initialLayout, onSave, onClose }) {
           label={header || t('imports.columns.unnamed', { number: index + 1 })}
           hint={describeValues(index)}
           options={options}
+          style={{ marginBottom: SPACING.sm }}
           value={field ?? IGNORED}
           onChange={(value) => assignField(index, value)}
         />

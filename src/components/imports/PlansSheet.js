@@ -1,6 +1,7 @@
 // Maps the file's plan names to the gym's plans.
 import { useTranslation } from 'react-i18next';
 import { Button, SelectField, Sheet, Text } from '..';
+import { SPACING } from '../../constants/theme';
 import { usePlanText } from '../../hooks/usePlanText';
 
 const NEW_PLAN = 'new';
@@ -34,6 +35,7 @@ export default function PlansSheet({ draft, filePlans, onClose }) {
           label={name}
           hint={t('imports.plans.membershipCount', { count: termCount })}
           options={options}
+          style={{ marginBottom: SPACING.sm }}
           value={plan?.id ?? NEW_PLAN}
           onChange={(value) => choosePlan(key, value)}
         />

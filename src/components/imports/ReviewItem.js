@@ -6,12 +6,14 @@ import { formatPhone } from '../../../functions/domain/phone';
 import { SPACING } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
+import { usePalette } from '../../hooks/useTheme';
 
 const MAX_PROBLEM_LINES = 6;
 
 export default function ReviewItem({ item, draft, onDecide }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
+  const palette = usePalette();
   const { countryCode, currency } = useOwnerGym();
   const { group, record, match, warning, rejection } = item;
 
@@ -116,6 +118,7 @@ export default function ReviewItem({ item, draft, onDecide }) {
             { value: 'distinct', label: t('imports.review.differentPerson') },
           ]}
           value={draft.decisions[record.row]}
+          style={{ backgroundColor: palette.surface }}
           onChange={(decision) => onDecide([record.row], decision)}
         />
       )}

@@ -1,5 +1,5 @@
 // Step 2 of an import: the open questions, and who will be added, is there already or is rejected.
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Chip, ChipRow, Notice, PagedList, ProgressBar, Row, Screen, Text } from '..';
 import { useFormat } from '../../hooks/useFormat';
@@ -14,6 +14,8 @@ export default function ReviewStep({ fileName, draft, onBack, onContinue }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const [selectedGroup, setSelectedGroup] = useState(null);
+  const [scrollTarget, setScrollTarget] = useState(null);
+  const listRef = useRef(null);
   const { review, failure, answers, decisions, updateChoices } = draft;
 
   const groups = review?.groups ?? {};
@@ -22,6 +24,16 @@ export default function ReviewStep({ fileName, draft, onBack, onContinue }) {
   const namesakeRows = (groups.namesakes ?? []).map(({ record }) => record.row);
   const undecidedCount = namesakeRows.filter((row) => !decisions[row]).length;
   const hasOpenQuestion = review?.questions.some(({ type }) => !answers[type]);
+
+  // The list can scroll to a row only after it has rendered the row's group.
+  useEffect(() => {
+    if (scrollTarget) listRef.current.scrollToIndex({ ...scrollTarget, viewPosition: 0.5, animated: true });
+  }, [scrollTarget]);
+
+  function showUndecidedNamesake() {
+    setSelectedGroup('namesakes');
+    setScrollTarget({ index: namesakeRows.findIndex((row) => !decisions[row]) });
+  }
 
   function decideRows(rows, decision) {
     setSelectedGroup('namesakes');
@@ -34,8 +46,7 @@ export default function ReviewStep({ fileName, draft, onBack, onContinue }) {
     if (undecidedCount > 0) {
       return {
         label: t('imports.review.decideNames', { count: undecidedCount }),
-        isDisabled: group === 'namesakes',
-        onPress: () => setSelectedGroup('namesakes'),
+        onPress: showUndecidedNamesake,
       };
     }
     if (groups.added.length === 0) return { label: t('imports.review.nobodyNew'), isDisabled: true };
@@ -111,6 +122,7 @@ export default function ReviewStep({ fileName, draft, onBack, onContinue }) {
       footer={<Button size="large" {...getForwardAction()} />}
     >
       <PagedList
+        ref={listRef}
         query={{ status: 'ready', data: groups[group] }}
         header={header}
         getItemType={(item) => item.group}
