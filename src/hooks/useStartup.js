@@ -1,18 +1,12 @@
-import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { FONT_ASSETS } from '../constants/fonts';
-import { applyLanguage } from '../i18n';
+import { activatePreferredLanguage } from '../stores/activeLanguage';
+import { useConnection } from '../stores/connection';
 import { usePreferences } from '../stores/preferences';
 import { restoreQueryCache } from '../stores/queryCache';
 import { useSession } from '../stores/session';
 
 preventAutoHideAsync();
-
-// Without its fonts the app still works, in the system font.
-function loadLanguage(language) {
-  return Promise.all([loadAsync(FONT_ASSETS[language]), applyLanguage(language)]).catch(console.error);
-}
 
 async function restoreStoredState() {
   await Promise.all([
@@ -20,7 +14,7 @@ async function restoreStoredState() {
     useSession.persist.rehydrate(),
     restoreQueryCache(),
   ]);
-  await loadLanguage(usePreferences.getState().language);
+  await activatePreferredLanguage();
 }
 
 /** Returns true once stored state, fonts and strings are loaded, and then follows language changes. */
@@ -31,9 +25,8 @@ export function useStartup() {
       setIsReady(true);
       hide();
     });
-    return usePreferences.subscribe((state, previousState) => {
-      if (state.language !== previousState.language) loadLanguage(state.language);
-    });
   }, []);
+  useEffect(() => usePreferences.subscribe(activatePreferredLanguage), []);
+  useEffect(() => useConnection.subscribe(({ isOnline }) => isOnline && activatePreferredLanguage()), []);
   return isReady;
 }

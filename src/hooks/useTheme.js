@@ -2,6 +2,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { LANGUAGES } from '../../functions/domain/languages';
 import { TYPEFACES } from '../constants/fonts';
 import { PALETTES, TYPOGRAPHY } from '../constants/theme';
+import { useActiveLanguage } from '../stores/activeLanguage';
 import { usePreferences } from '../stores/preferences';
 
 const styleSheetCaches = { dark: new WeakMap(), light: new WeakMap() };
@@ -24,12 +25,12 @@ export function useStyles(createStyles) {
 
 /** Returns 'ltr' or 'rtl' for the interface language. */
 export function useDirection() {
-  return LANGUAGES[usePreferences((state) => state.language)].direction;
+  return LANGUAGES[useActiveLanguage((state) => state.language)].direction;
 }
 
 /** Returns the font style of a TYPOGRAPHY `variant` in the interface language's typeface. */
 export function useTextStyle(variant, weight = TYPOGRAPHY[variant].weight) {
-  const { families, lineHeightScale } = TYPEFACES[usePreferences((state) => state.language)];
+  const { families, lineHeightScale } = TYPEFACES[useActiveLanguage((state) => state.language)];
   const { fontSize, lineHeight } = TYPOGRAPHY[variant];
   return {
     // Browsers otherwise fall back to a serif face for glyphs that the bundled font lacks.

@@ -5,6 +5,14 @@ import { initReactI18next } from 'react-i18next';
 import { DEFAULT_LANGUAGE } from '../../functions/domain/languages';
 import * as englishAreas from './locales/en';
 
+// Only English is in the first bundle, as the fallback.
+const AREA_LOADERS = {
+  es: () => import('./locales/es'),
+  de: () => import('./locales/de'),
+  hi: () => import('./locales/hi'),
+  ar: () => import('./locales/ar'),
+};
+
 // Each area has one file per language. Their `errors` objects share one `errors.<reason>` namespace.
 function mergeAreas(areas) {
   const errors = Object.assign({}, ...Object.values(areas).map((area) => area.errors));
@@ -21,6 +29,7 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export async function applyLanguage(language) {
-  await i18n.changeLanguage(language);
+export async function loadTranslations(language) {
+  if (i18n.hasResourceBundle(language, 'translation')) return;
+  i18n.addResourceBundle(language, 'translation', mergeAreas(await AREA_LOADERS[language]()));
 }

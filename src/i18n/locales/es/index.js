@@ -1,0 +1,17 @@
+export { default as accounts } from './accounts.json';
+export { default as books } from './books.json';
+export { default as common } from './common.json';
+export { default as customers } from './customers.json';
+export { default as desk } from './desk.json';
+export { default as discover } from './discover.json';
+export { default as imports } from './imports.json';
+export { default as kit } from './kit.json';
+export { default as listings } from './listings.json';
+export { default as memberships } from './memberships.json';
+export { default as messaging } from './messaging.json';
+export { default as passes } from './passes.json';
+export { default as payments } from './payments.json';
+export { default as photos } from './photos.json';
+export { default as places } from './places.json';
+export { default as plans } from './plans.json';
+export { default as reminders } from './reminders.json';
