@@ -73,7 +73,8 @@ function createRivers({ centre: [centreX, centreY], reach, scale }) {
 }
 
 function createHighways({ centre: [centreX, centreY], reach, scale }) {
-  return listMultiples(HIGHWAY_SPACING, centreX, reach).map((baseX) =>
+  const spacing = HIGHWAY_SPACING * 2 ** Math.max(Math.floor(-Math.log2(scale)) - 1, 0);
+  return listMultiples(spacing, centreX, reach).map((baseX) =>
     listMultiples(CURVE_STEP_PIXELS / scale, centreY, reach).map((y) => [
       baseX + HIGHWAY_OFFSET - 280 * Math.sin(y / 700 + baseX),
       y,

@@ -10,12 +10,22 @@ import {
 } from '../../../functions/domain/listings/catalogue';
 import { useGymText } from '../../hooks/useGymText';
 import { useDiscoverStore } from '../../stores/discover';
-import { Button, Chip, ChipRow, Column, SectionHeader, SegmentedControl, Sheet, SwitchRow, Text } from '..';
+import { toggleItem } from '../../utils/toggleItem';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  Column,
+  RowGroup,
+  SectionHeader,
+  SegmentedControl,
+  Sheet,
+  SwitchRow,
+  Text,
+} from '..';
 import PriceFilter from './PriceFilter';
 
 function ChoiceChips({ ids, icons, getLabel, value, onChange }) {
-  const toggleChoice = (id) =>
-    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
   return (
     <ChipRow isWrapping>
       {ids.map((id) => (
@@ -24,7 +34,7 @@ function ChoiceChips({ ids, icons, getLabel, value, onChange }) {
           icon={icons[id]}
           label={getLabel(id)}
           isSelected={value.includes(id)}
-          onPress={() => toggleChoice(id)}
+          onPress={() => onChange(toggleItem(value, id))}
         />
       ))}
     </ChipRow>
@@ -120,13 +130,15 @@ export default function FilterSheet({ section, results, onClose }) {
         sections[section]
       ) : (
         <>
-          <SwitchRow
-            icon="time-outline"
-            label={t('discover.filters.isOpenNow')}
-            hint={t('discover.filters.openNowHint')}
-            value={filters.isOpenNow}
-            onChange={(isOpenNow) => updateFilters({ isOpenNow })}
-          />
+          <RowGroup>
+            <SwitchRow
+              icon="time-outline"
+              label={t('discover.filters.isOpenNow')}
+              hint={t('discover.filters.openNowHint')}
+              value={filters.isOpenNow}
+              onChange={(isOpenNow) => updateFilters({ isOpenNow })}
+            />
+          </RowGroup>
           {Object.entries(sections).map(([name, content]) => (
             <Column key={name} gap="sm">
               <SectionHeader title={t(`discover.filters.${name}`)} />

@@ -77,12 +77,13 @@ export default function PlaceSearch({ countryCode, recentPlaces = [], autoFocus,
       ) : (
         <>
           {children}
-          {recentPlaces.length > 0 ? (
+          {recentPlaces.length > 0 && (
             <>
               <SectionHeader title={t('discover.places.recent')} />
               <PlaceList places={recentPlaces} icon="time-outline" onSelect={onSelect} />
             </>
-          ) : (
+          )}
+          {!children && (
             <Text variant="caption" tone="secondary">
               {t('discover.places.hint')}
             </Text>

@@ -12,7 +12,7 @@ export default function PlanOfferCard({ plan, isBestValue, canBuy, onBuy, onAsk 
   const monthlyMinor = getMonthlyPriceMinor(plan);
   const hasOtherMonthlyPrice = monthlyMinor > 0 && monthlyMinor !== plan.priceMinor;
   const details = [
-    formatTerm(plan),
+    formatTerm(plan) !== plan.name && formatTerm(plan),
     hasOtherMonthlyPrice && t('discover.plans.perMonth', { price: formatPrice(monthlyMinor, plan.currency) }),
     plan.joiningFeeMinor > 0 &&
       t('discover.plans.joiningFee', { price: formatPrice(plan.joiningFeeMinor, plan.currency) }),

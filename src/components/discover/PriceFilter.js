@@ -17,7 +17,9 @@ import { Column, DirectionView, Row, SegmentedControl } from '..';
 import MoneyField from '../plans/MoneyField';
 
 const PRICE_BASES = ['anyPlan', 'monthly'];
-const BAR_COUNT = 20;
+const SCALE_PERCENTILE = 0.8;
+const SCALE_HEADROOM = 1.5;
+const BAR_COUNT = 16;
 const MAX_BAR_HEIGHT = 48;
 
 function PriceHistogram({ prices, rangeMinor, limitMinor }) {
@@ -62,9 +64,11 @@ export default function PriceFilter({ gyms, currency, value, onChange }) {
   const prices = gyms
     .filter((gym) => gym.currency === currency)
     .map((gym) => getComparedPriceMinor(gym, basis))
-    .filter((priceMinor) => priceMinor !== null);
-  // The slider's last step lies above every price and means "no limit".
-  const rangeMinor = (Math.ceil(Math.max(0, ...prices) / unitMinor) + 1) * unitMinor;
+    .filter((priceMinor) => priceMinor !== null)
+    .sort((first, second) => first - second);
+  // The slider's last step means "no limit". A percentile keeps one costly gym from squeezing the scale.
+  const highPriceMinor = prices[Math.ceil(prices.length * SCALE_PERCENTILE) - 1] ?? 0;
+  const rangeMinor = (Math.ceil((highPriceMinor * SCALE_HEADROOM) / unitMinor) + 1) * unitMinor;
   const formatSliderValue = (amountMinor) =>
     amountMinor < rangeMinor ? formatAmount(Math.round(amountMinor)) : '';
 

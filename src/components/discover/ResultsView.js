@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useSavedGyms } from '../../hooks/useSavedGyms';
@@ -18,6 +19,7 @@ const NO_SELECTION = { gymId: null, source: 'list' };
 export default function ResultsView({ results, isMapExpanded, onToggleMap, onChangePlace }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const centre = useSearchCentre();
   const saved = useSavedGyms();
@@ -48,7 +50,7 @@ export default function ResultsView({ results, isMapExpanded, onToggleMap, onCha
           />
         </DirectionView>
         {isMapExpanded && (
-          <View style={styles.preview}>
+          <View style={[styles.preview, { marginBottom: insets.bottom }]}>
             {selectedGym && (
               <GymCard
                 gym={selectedGym}

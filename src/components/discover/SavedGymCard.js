@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useGym } from '../../hooks/useGym';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Checkbox, Divider, ListRow, RowGroup, TextLink } from '..';
 import GymCard from './GymCard';
 import GymCardSkeleton from './GymCardSkeleton';
 
 export default function SavedGymCard({ gymId, canCompare, isCompared, onCompareChange, onRemove }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { data: gym, status, retry } = useGym(gymId);
 
   if (status === 'loading') return <GymCardSkeleton cardCount={1} />;
@@ -33,7 +35,13 @@ export default function SavedGymCard({ gymId, canCompare, isCompared, onCompareC
   }
 
   return (
-    <GymCard gym={gym} isSaved isHighlighted={isCompared} onToggleSaved={onRemove}>
+    <GymCard
+      gym={gym}
+      isSaved
+      isCompact={canCompare && !isWide}
+      isHighlighted={isCompared}
+      onToggleSaved={onRemove}
+    >
       {canCompare && (
         <View style={styles.footer}>
           <Divider />

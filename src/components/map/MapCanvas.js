@@ -58,15 +58,20 @@ export default function MapCanvas({
   });
   const clusters = useMemo(() => clusterPins(pins, visibleCamera.zoom), [pins, visibleCamera.zoom]);
 
+  function reportRegion(movedCamera) {
+    const radiusKm = Math.min(size.width, size.height) / 2 / getPixelsPerKm(movedCamera);
+    onRegionChange?.({ centre: movedCamera.centre, viewRadiusKm: radiusKm });
+  }
+
   function changeZoom(zoomDelta, zoomCentre = visibleCamera.centre) {
-    moveCamera({ centre: zoomCentre, zoom: clampZoom(visibleCamera.zoom + zoomDelta) });
+    const zoomedCamera = { centre: zoomCentre, zoom: clampZoom(visibleCamera.zoom + zoomDelta) };
+    moveCamera(zoomedCamera);
+    reportRegion(zoomedCamera);
   }
 
   function handleCameraChange(movedCamera, { isGesture }) {
     reportCamera(movedCamera);
-    if (!isGesture) return;
-    const radiusKm = Math.min(size.width, size.height) / 2 / getPixelsPerKm(movedCamera);
-    onRegionChange?.({ centre: movedCamera.centre, viewRadiusKm: radiusKm });
+    if (isGesture) reportRegion(movedCamera);
   }
 
   function handleClusterPress(cluster) {

@@ -1,7 +1,6 @@
 // Gyms near the user or a chosen place, on a map and in a list.
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Column, Screen } from '../../components';
 import CurrentLocationRow from '../../components/discover/CurrentLocationRow';
@@ -14,6 +13,7 @@ import PlacePrompt from '../../components/discover/PlacePrompt';
 import PlaceSearchSheet from '../../components/discover/PlaceSearchSheet';
 import ResultsView from '../../components/discover/ResultsView';
 import { SPACING } from '../../constants/theme';
+import { useFullScreenMode } from '../../hooks/useFullScreenMode';
 import { useLocationUpdates } from '../../hooks/useLocationUpdates';
 import { useNearbyGyms } from '../../hooks/useNearbyGyms';
 import { useSearchPlace } from '../../hooks/useSearchPlace';
@@ -29,7 +29,7 @@ export default function DiscoverScreen() {
   const results = useNearbyGyms({ centre, radiusKm, filters });
   const [hasLocationTimedOut] = useDebounce(isRestored, LOCATION_TIMEOUT_MS);
   const [sheet, setSheet] = useState(null);
-  const [isMapExpanded, setIsMapExpanded] = useState(false);
+  const [isMapExpanded, setIsMapExpanded] = useFullScreenMode();
   useLocationUpdates();
 
   // In a browser, Gym Detail's code is a separate download, which a tap on a card should not wait for.
@@ -37,17 +37,6 @@ export default function DiscoverScreen() {
   useEffect(() => {
     if (hasResults) import('./GymDetailScreen').catch(console.error);
   }, [hasResults]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isMapExpanded || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIsMapExpanded(false);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isMapExpanded]),
-  );
 
   const closeSheet = () => setSheet(null);
   const openPlaces = () => setSheet({ name: 'places' });
