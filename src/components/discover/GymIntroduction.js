@@ -9,6 +9,8 @@ import { formatPlaceName } from '../../utils/formatPlace';
 import { Button, Chip, ChipRow, Column, IconButton, Row, Text } from '..';
 import OpenStatusText from './OpenStatusText';
 
+const MAX_HEADLINE_LENGTH = 20;
+
 function useDistanceText(gym) {
   const { t } = useTranslation();
   const { formatDistance } = useGymText();
@@ -32,7 +34,11 @@ export default function GymIntroduction({ gym, actions, isWide }) {
   return (
     <Column>
       <Column gap={2}>
-        <Text variant="headline" isHeading isUserText>
+        <Text
+          variant={isWide || gym.name.length <= MAX_HEADLINE_LENGTH ? 'headline' : 'title'}
+          isHeading
+          isUserText
+        >
           {gym.name}
         </Text>
         <OpenStatusText gym={gym} suffix={distanceText} />

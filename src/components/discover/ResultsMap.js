@@ -26,10 +26,9 @@ export default function ResultsMap({ results, selectedGymId, isLarge, onSelect, 
   const { describeLowestPrice } = useGymText();
   const centre = useSearchCentre();
   const { position, radiusKm, chooseMapArea } = useDiscoverStore();
-  // Both states record the search centre that they belong to, and lapse when it changes.
-  const [movedView, setMovedView] = useState(null);
+  const [region, setRegion] = useState(null);
   const [fixedView, setFixedView] = useState(null);
-  const region = movedView?.centre === centre ? movedView.region : null;
+
   const isFixed = fixedView?.centre.lat === centre.lat && fixedView?.centre.lng === centre.lng;
   const viewRadiusKm = isFixed
     ? fixedView.viewRadiusKm
@@ -42,12 +41,13 @@ export default function ResultsMap({ results, selectedGymId, isLarge, onSelect, 
   });
 
   function handleRegionChange(newRegion) {
-    setMovedView({ centre, region: newRegion });
+    setRegion(newRegion);
     // New results must not refit a map that the user has moved.
-    setFixedView({ centre, viewRadiusKm });
+    if (newRegion) setFixedView({ centre, viewRadiusKm });
   }
 
   function searchRegion() {
+    setRegion(null);
     setFixedView(region);
     // The map's corners lie about twice as far out as its nearer edges.
     chooseMapArea(region.centre, selectRadiusKm(2 * region.viewRadiusKm));

@@ -4,7 +4,7 @@
  * - `pins`: `[{ id, lat, lng, label, accessibilityLabel }]`, with `selectedPinId` and `onSelectPin(id)`.
  * - `marker`: one gym's position. With `onMarkerMove(position)`, a drag or a tap on the map moves it.
  * - `circle` (`{ centre, radiusKm }`), `userPosition`, `isStatic`, `hasZoomButtons`, `onPress(position)`.
- * - `onRegionChange({ centre, viewRadiusKm })`: called after the user moves the map.
+ * - `onRegionChange(region)`: the visible `{ centre, viewRadiusKm }` once the user has moved the map, else null.
  * - `children`: controls drawn over the map.
  */
 import { useState } from 'react';

@@ -1,5 +1,5 @@
 // Turns GymMap's props into markers, colours and a camera for the injected MapView service.
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -16,6 +16,10 @@ const NO_PINS = [];
 const CLUSTER_ZOOM_STEP = 1.5;
 
 const getPosition = ({ lat, lng }) => ({ lat, lng });
+
+function getRegion(camera, { width, height }) {
+  return { centre: camera.centre, viewRadiusKm: Math.min(width, height) / 2 / getPixelsPerKm(camera) };
+}
 
 function getMapPalette(palette) {
   return {
@@ -50,7 +54,7 @@ export default function MapCanvas({
   const { MapView } = useServices();
   const palette = usePalette();
   const selectedPin = pins.find((pin) => pin.id === selectedPinId);
-  const { camera, visibleCamera, moveCamera, reportCamera } = useMapCamera({
+  const { camera, visibleCamera, isUserMoved, moveCamera, reportCamera } = useMapCamera({
     centre,
     viewRadiusKm,
     size,
@@ -58,20 +62,15 @@ export default function MapCanvas({
   });
   const clusters = useMemo(() => clusterPins(pins, visibleCamera.zoom), [pins, visibleCamera.zoom]);
 
-  function reportRegion(movedCamera) {
-    const radiusKm = Math.min(size.width, size.height) / 2 / getPixelsPerKm(movedCamera);
-    onRegionChange?.({ centre: movedCamera.centre, viewRadiusKm: radiusKm });
-  }
+  const reportRegion = useEffectEvent((movedCamera) =>
+    onRegionChange?.(movedCamera && getRegion(movedCamera, size)),
+  );
+  useEffect(() => {
+    reportRegion(isUserMoved ? visibleCamera : null);
+  }, [isUserMoved, visibleCamera]);
 
   function changeZoom(zoomDelta, zoomCentre = visibleCamera.centre) {
-    const zoomedCamera = { centre: zoomCentre, zoom: clampZoom(visibleCamera.zoom + zoomDelta) };
-    moveCamera(zoomedCamera);
-    reportRegion(zoomedCamera);
-  }
-
-  function handleCameraChange(movedCamera, { isGesture }) {
-    reportCamera(movedCamera);
-    if (isGesture) reportRegion(movedCamera);
+    moveCamera({ centre: zoomCentre, zoom: clampZoom(visibleCamera.zoom + zoomDelta) });
   }
 
   function handleClusterPress(cluster) {
@@ -129,7 +128,7 @@ export default function MapCanvas({
         palette={getMapPalette(palette)}
         labels={{ unavailable: t('discover.map.unavailable') }}
         isStatic={isStatic}
-        onCameraChange={handleCameraChange}
+        onCameraChange={reportCamera}
         onPress={(position) => onPress?.(position)}
       />
       {hasZoomButtons && (
