@@ -17,7 +17,7 @@ const PLAN_TEMPLATES = {
   student: { name: 'Student monthly', durationUnit: 'month', durationCount: 1, listed: false },
 };
 
-/** Returns `[key, createPlan input]` pairs. `prices` are in major units of `currency`. */
+/** Returns `[key, planSchema input]` pairs. `prices` are in major units of `currency`. */
 export function buildDemoPlans({ prices, currency, sellsOnline }) {
   const convertToMinor = (amount) => Math.round(amount * 10 ** getCurrencyDecimals(currency));
   return Object.entries(PLAN_TEMPLATES)

@@ -2,7 +2,8 @@
 import { readFileSync } from 'node:fs';
 import pMap from 'p-map';
 import { addDays, DAY_MS } from '../../../functions/domain/calendar.js';
-import { createDemoGym, publishDemoGym } from '../gyms/demoGym.js';
+import { addDemoPhotos } from '../gyms/addDemoPhotos.js';
+import { createDemoGym } from '../gyms/createDemoGym.js';
 import { LOGINS } from '../logins.js';
 
 const CITY_NAMES = ['austin', 'berlin', 'tokyo'];
@@ -37,13 +38,17 @@ export default async function seedGyms({ server, demo, now, today }) {
     return createDemoGym(server, owner.uid, gym);
   }
 
+  async function publishGym({ name, photoNames }) {
+    const { gymId, ownerId } = demo.gyms[name];
+    await addDemoPhotos(server, { gymId, ownerId }, photoNames);
+    await server.call('publishGym', { gymId }, ownerId);
+  }
+
   const gyms = CITY_NAMES.flatMap(readCityGyms);
   demo.gyms = {};
-  // The emulator locks a whole collection for a query in a transaction, so plans are created one at a time.
+  // The emulator locks a whole collection for a query in a transaction, so gyms are created one at a time.
   for (const [index, gym] of gyms.entries()) demo.gyms[gym.name] = await seedGym(gym, index);
-  await pMap(gyms, (gym) => publishDemoGym(server, demo.gyms[gym.name], gym.photoNames), {
-    concurrency: UPLOAD_CONCURRENCY,
-  });
+  await pMap(gyms, publishGym, { concurrency: UPLOAD_CONCURRENCY });
   demo.gymId = demo.gyms[OWNER_GYM_NAME].gymId;
   demo.planIds = demo.gyms[OWNER_GYM_NAME].planIds;
 }

@@ -1,10 +1,9 @@
-// Builds an invented gym through the endpoints that its owner's app would call.
-import { readFile } from 'node:fs/promises';
+// Builds an invented gym through the server's own code.
+import { planSchema } from '../../../functions/domain/listings/plans.js';
+import { buildPlan, commitPlans } from '../../../functions/listings/commitPlans.js';
 import { applyPayoutUpdate } from '../../../functions/payments/payouts.js';
-import { createImageBase64 } from '../../../test/support/createImage.js';
 import { createFakeProvider } from '../../payments/createFakeProvider.js';
 import { buildDemoPlans } from './buildDemoPlans.js';
-import { PHOTO_CAPTIONS } from './photoCaptions.js';
 
 const HOURS_KEY_BY_DAY = ['sunday', 'weekdays', 'weekdays', 'weekdays', 'weekdays', 'weekdays', 'saturday'];
 
@@ -16,17 +15,23 @@ function buildHours(weeklyHours) {
   });
 }
 
-function readPhotoBase64(photoName) {
-  return readFile(new URL(`../photos/${photoName}.jpg`, import.meta.url), 'base64').catch(() =>
-    createImageBase64(),
-  );
-}
-
 async function activatePayouts(server, { gymId, ownerId }) {
   await server.call('startPayoutOnboarding', { gymId, returnUrl: server.settings.appUrl }, ownerId);
   const { payoutAccountId } = await server.read('payoutAccounts', gymId);
   const event = await createFakeProvider(server).setPayoutStatus(payoutAccountId, 'active');
   await applyPayoutUpdate(server.createContext(), event);
+}
+
+// One commit for all of a new gym's plans is far faster than one createPlan call each.
+async function createPlans(server, gymId, planEntries) {
+  const context = server.createContext();
+  const gym = await server.read('gyms', gymId);
+  const plans = [];
+  for (const [, fields] of planEntries) plans.push(buildPlan(context, gym, plans, planSchema.parse(fields)));
+  const batch = server.db.batch();
+  commitPlans(context, { gym, activePlans: [], changedPlans: plans }, batch);
+  await batch.commit();
+  return Object.fromEntries(planEntries.map(([key], index) => [key, plans[index].id]));
 }
 
 /** Creates a draft gym with its plans. Returns `{ gymId, ownerId, planIds }`, keyed like the gym's `prices`. */
@@ -35,17 +40,5 @@ export async function createDemoGym(server, ownerId, demoGym) {
   const { gymId } = await server.call('createGym', { ...listing, hours: buildHours(weeklyHours) }, ownerId);
   if (sellsOnline) await activatePayouts(server, { gymId, ownerId });
 
-  const planIds = {};
-  for (const [key, plan] of buildDemoPlans(demoGym)) {
-    planIds[key] = (await server.call('createPlan', { gymId, ...plan }, ownerId)).planId;
-  }
-  return { gymId, ownerId, planIds };
-}
-
-export async function publishDemoGym(server, { gymId, ownerId }, photoNames) {
-  for (const photoName of photoNames) {
-    const photo = { imageBase64: await readPhotoBase64(photoName), caption: PHOTO_CAPTIONS[photoName] };
-    await server.call('uploadGymPhoto', { gymId, ...photo }, ownerId);
-  }
-  await server.call('publishGym', { gymId }, ownerId);
+  return { gymId, ownerId, planIds: await createPlans(server, gymId, buildDemoPlans(demoGym)) };
 }
