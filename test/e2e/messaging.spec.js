@@ -153,3 +153,23 @@ test('denying push hides its toggle and offers email and SMS', async ({ server, 
   await page.getByRole('switch', { name: /Email/ }).click();
   await expect.poll(async () => (await server.read('users', member.uid)).notifications.email).toBe(false);
 });
+
+test('a listing report is refused offline, keeps its note and is sent after reconnecting', async ({
+  server,
+  openApp,
+}) => {
+  const { gym, member } = await createThread(server);
+  const page = await openApp(member, `/gyms/${gym.gymId}/report`);
+  await page.getByRole('radio', { name: 'Scam or fraud' }).click();
+  await page.getByLabel('Details (optional)').fill('This is a car park.');
+  await page.context().setOffline(true);
+  await getButton(page, 'Send report').click();
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+
+  await page.context().setOffline(false);
+  await expect(page.getByRole('status')).toBeHidden();
+  await getButton(page, 'Send report').click();
+  await expect
+    .poll(() => server.list('reports'))
+    .toMatchObject([{ reason: 'scam', note: 'This is a car park.' }]);
+});
