@@ -1,10 +1,12 @@
+import { waitUntilSettled } from '../support/tour/inspectPage.js';
+
 const CAMERA_ALLOWED = { permissions: ['camera'] };
 
 function getRecordPath(customerKey) {
   return ({ demo }) => `/customers/${demo.customers[customerKey].customerId}`;
 }
 
-/** Returns an `open` step that checks the demo customer in by name, after undoing their visits of today. */
+/** Returns an `open` step that checks the demo customer in by name, undoing an earlier layout's check-in. */
 function checkInByName(customerKey) {
   return async (page, { server, demo }) => {
     const { name } = await server.read('customers', demo.customers[customerKey].customerId);
@@ -25,8 +27,13 @@ function checkInByName(customerKey) {
   };
 }
 
+async function openSection(page, name) {
+  await waitUntilSettled(page);
+  await page.getByRole('radio', { name }).click();
+}
+
 async function openDetailsAction(page, name) {
-  await page.getByRole('radio', { name: 'Details' }).click();
+  await openSection(page, 'Details');
   await page.getByRole('button', { name }).click();
 }
 
@@ -57,7 +64,7 @@ export default [
     name: 'visits',
     user: 'owner',
     path: getRecordPath('member'),
-    open: (page) => page.getByRole('radio', { name: 'Visits' }).click(),
+    open: (page) => openSection(page, 'Visits'),
   },
   {
     name: 'claim-code',

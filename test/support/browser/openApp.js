@@ -5,6 +5,8 @@ const EXPECTED_ERROR_PATTERNS = [
   /net::ERR_(INTERNET_DISCONNECTED|NETWORK_CHANGED|FAILED)/,
   /the server responded with a status of 4\d\d/,
   /Could not reach Cloud Firestore backend/,
+  // The SDK's connectivity probe, which the browser's resolver rules block.
+  /ERR_NAME_NOT_RESOLVED.*\/cleardot\.gif/,
 ];
 
 function installAutomation({ credentials, usesDeviceLocation }) {
@@ -19,9 +21,9 @@ function installAutomation({ credentials, usesDeviceLocation }) {
 export function collectErrors(context, errors) {
   context.on('weberror', (webError) => errors.push(webError.error().stack ?? String(webError.error())));
   context.on('console', (message) => {
-    const isExpected = EXPECTED_ERROR_PATTERNS.some((pattern) => pattern.test(message.text()));
-    if (message.type() === 'error' && !isExpected)
-      errors.push(`${message.text()} (${message.location().url})`);
+    const text = `${message.text()} (${message.location().url})`;
+    const isExpected = EXPECTED_ERROR_PATTERNS.some((pattern) => pattern.test(text));
+    if (message.type() === 'error' && !isExpected) errors.push(text);
   });
 }
 

@@ -18,7 +18,11 @@ function saveScreenshot(page, stop, variant) {
 async function captureVariants(page, stop, { widths, themes, language }) {
   const problems = [];
   // The language changes after `open`, so that every stop can find its controls by their English names.
-  if (language) await applyPreferences(page, { language });
+  if (language) {
+    // The profile's own language is applied when it loads.
+    await waitUntilSettled(page);
+    await applyPreferences(page, { language });
+  }
   for (const width of widths) {
     await page.setViewportSize(getViewport(width));
     for (const theme of themes) {
