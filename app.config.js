@@ -1,8 +1,11 @@
 // The store identity of the app. Keys come from .env: see .env.example.
+import englishLocale from './assets/locales/en.json' with { type: 'json' };
+
 const APP_ID = 'app.gymnook';
+const LANGUAGE_CODES = ['en', 'es', 'de', 'hi', 'ar'];
 const BACKGROUND_COLOR = '#000000';
 const ACCENT_COLOR = '#7C3AED';
-const CAMERA_PERMISSION = 'Gymnook uses the camera to scan membership passes and to take the photos you add.';
+const PERMISSION_TEXTS = englishLocale.ios;
 
 export default {
   name: 'Gymnook',
@@ -25,6 +28,8 @@ export default {
       monochromeImage: './assets/android-icon-monochrome.png',
     },
   },
+  // The texts of the iOS permission prompts.
+  locales: Object.fromEntries(LANGUAGE_CODES.map((code) => [code, `./assets/locales/${code}.json`])),
   web: { favicon: './assets/favicon.png', themeColor: BACKGROUND_COLOR },
   plugins: [
     [
@@ -34,20 +39,24 @@ export default {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Gymnook uses your location to show the gyms near you.',
+        locationWhenInUsePermission: PERMISSION_TEXTS.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
       },
     ],
     [
       'expo-camera',
-      { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },
+      {
+        cameraPermission: PERMISSION_TEXTS.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
     ],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Gymnook uses the photos you choose for your gym, profile and messages.',
-        cameraPermission: CAMERA_PERMISSION,
+        photosPermission: PERMISSION_TEXTS.NSPhotoLibraryUsageDescription,
+        cameraPermission: PERMISSION_TEXTS.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],
@@ -59,7 +68,7 @@ export default {
         androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_MAPS_ANDROID_KEY,
       },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'es', 'de', 'hi', 'ar'] }],
+    ['expo-localization', { supportedLocales: LANGUAGE_CODES }],
     'expo-font',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
