@@ -24,20 +24,22 @@ function renderAction(action) {
 
 /** Escapes every value. `action` and `footerLink` are `{ label, url }`; a `{ label, value }` action posts the page. */
 export function renderCardHtml({ language, heading, text, action, footer = '', footerLink }) {
+  // Mail clients also drop the attributes of <html>, so the card and the footer repeat `dir`.
+  const { direction } = LANGUAGES[language];
   return `<!doctype html>
-<html lang="${language}" dir="${LANGUAGES[language].direction}">
+<html lang="${language}" dir="${direction}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1">
 <title>${escapeHtml(heading)}</title>
 </head>
 <body style="${STYLES.body}">
-<div role="main" style="${STYLES.card}">
+<div role="main" dir="${direction}" style="${STYLES.card}">
 <h1 dir="auto" style="${STYLES.heading}">${escapeHtml(heading)}</h1>
 <p dir="auto" style="${STYLES.text}">${escapeHtml(text).replaceAll('\n', '<br>')}</p>
 ${action ? renderAction(action) : ''}
 </div>
-<p style="${STYLES.footer}">${escapeHtml(footer)} ${footerLink ? renderLink(footerLink, STYLES.footerLink) : ''}</p>
+<p dir="${direction}" style="${STYLES.footer}">${escapeHtml(footer)} ${footerLink ? renderLink(footerLink, STYLES.footerLink) : ''}</p>
 </body>
 </html>`;
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { normalizeDigits } from './digits.js';
 import { formatNumber } from './format.js';
 import { getLocale } from './languages.js';
+import { isRightToLeft } from './textDirection.js';
 
 export const MAX_AMOUNT_MINOR = 999_999_999_999;
 
@@ -120,7 +121,9 @@ export function formatMoney(amountMinor, currency, language, { trimZeros = false
   const decimals = getCurrencyDecimals(currency);
   const amount = amountMinor / 10 ** decimals;
   const fractionDigits = trimZeros && Number.isInteger(amount) ? 0 : decimals;
-  return getMoneyFormatter(currency, language, fractionDigits).format(amount);
+  const text = getMoneyFormatter(currency, language, fractionDigits).format(amount);
+  // Without the left-to-right mark, right-to-left text lays "US$" out as "$US".
+  return isRightToLeft(language) ? text.replace(/[A-Z]\p{Sc}$/u, '$&\u200e') : text;
 }
 
 /** Formats `amountMinor` for a text input: no symbol, no grouping, and the language's decimal separator. */

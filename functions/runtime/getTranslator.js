@@ -1,11 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { createInstance } from 'i18next';
-import { DEFAULT_LANGUAGE } from '../domain/languages.js';
+import { DEFAULT_LANGUAGE, selectLanguage } from '../domain/languages.js';
+import { isolateValue } from '../domain/textDirection.js';
 
 const LOCALES_DIRECTORY = new URL('../locales/', import.meta.url);
 
-let instance;
+const translators = new Map();
 
 function readTranslations(language) {
   const directory = new URL(`${language}/`, LOCALES_DIRECTORY);
@@ -16,23 +17,19 @@ function readTranslations(language) {
   return Object.fromEntries(entries);
 }
 
-function createTranslationInstance() {
-  const resources = readdirSync(LOCALES_DIRECTORY).map((language) => [
-    language,
-    { translation: readTranslations(language) },
-  ]);
-  const translationInstance = createInstance();
-  translationInstance.init({
-    resources: Object.fromEntries(resources),
-    fallbackLng: DEFAULT_LANGUAGE,
+function createTranslator(language) {
+  const instance = createInstance();
+  instance.init({
+    resources: { [language]: { translation: readTranslations(language) } },
     initAsync: false,
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: true, escape: (value) => isolateValue(value, language) },
   });
-  return translationInstance;
+  return instance.getFixedT(language);
 }
 
-/** Returns `t('<file name>.<key>', values)` for `language`. Its result is plain text: escape it for HTML. */
-export function getTranslator(language) {
-  instance ??= createTranslationInstance();
-  return instance.getFixedT(language);
+/** Returns `t('<file name>.<key>', values)` for `languageTag`. Its result is plain text: escape it for HTML. */
+export function getTranslator(languageTag) {
+  const language = selectLanguage([languageTag ?? DEFAULT_LANGUAGE]);
+  if (!translators.has(language)) translators.set(language, createTranslator(language));
+  return translators.get(language);
 }

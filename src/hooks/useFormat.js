@@ -4,6 +4,7 @@ import { getWallClock } from '../../functions/domain/calendar';
 import { formatDate, formatNumber, formatTime } from '../../functions/domain/format';
 import { formatMoney } from '../../functions/domain/money';
 import { formatPhone } from '../../functions/domain/phone';
+import { isolateValue } from '../../functions/domain/textDirection';
 
 function createFormatters(language, t) {
   return {
@@ -14,6 +15,11 @@ function createFormatters(language, t) {
     formatMoney: (amountMinor, currency, options) => formatMoney(amountMinor, currency, language, options),
     // The isolate keeps the digit groups in order inside right-to-left text.
     formatPhone: (phone, countryCode) => `\u2066${formatPhone(phone, countryCode)}\u2069`,
+    joinDetails: (details) =>
+      details
+        .filter(Boolean)
+        .map((detail) => isolateValue(detail, language))
+        .join(' · '),
     // These two take an instant. Without `timeZone` they use the device's zone.
     formatClockTime: (instant, timeZone) => formatTime(getWallClock(instant, timeZone).time, language),
     formatDateTime(instant, timeZone, style) {

@@ -2,7 +2,9 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { formatNumber } from '../../functions/domain/format';
 import { DEFAULT_LANGUAGE } from '../../functions/domain/languages';
+import { isolateValue } from '../../functions/domain/textDirection';
 import * as englishAreas from './locales/en';
 
 // Only English is in the first bundle, as the fallback.
@@ -26,8 +28,12 @@ i18n.use(initReactI18next).init({
   fallbackLng: DEFAULT_LANGUAGE,
   resources: { [DEFAULT_LANGUAGE]: { translation: mergeAreas(englishAreas) } },
   initAsync: false,
-  interpolation: { escapeValue: false },
+  // Replaces HTML escaping, which React Native does not need. `{{- name}}` skips it.
+  interpolation: { escapeValue: true, escape: (value) => isolateValue(value, i18n.language) },
 });
+
+// The built-in format would ignore the digits that LANGUAGES pins.
+i18n.services.formatter.add('number', (value, language) => formatNumber(value, language));
 
 export async function loadTranslations(language) {
   if (i18n.hasResourceBundle(language, 'translation')) return;

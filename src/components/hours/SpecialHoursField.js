@@ -13,7 +13,7 @@ import SpecialHoursSheet from './SpecialHoursSheet';
 
 export default function SpecialHoursField({ value: specialHours, onChange, error }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatDate, joinDetails } = useFormat();
   const { formatRanges } = useHoursText();
   const [editor, setEditor] = useState(null);
 
@@ -36,7 +36,7 @@ export default function SpecialHoursField({ value: specialHours, onChange, error
       key={period.startDate}
       icon="calendar-outline"
       title={formatDates(period)}
-      hint={[period.label, formatRanges(period.ranges)].filter(Boolean).join(' · ')}
+      hint={joinDetails([period.label, formatRanges(period.ranges)])}
       onPress={() => setEditor({ period })}
       control={
         <IconButton

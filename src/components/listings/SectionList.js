@@ -2,19 +2,19 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, RowGroup } from '..';
 import { getRangesForDate } from '../../../functions/domain/hours';
-import { formatPhone } from '../../../functions/domain/phone';
 import { useCapabilities } from '../../hooks/useCapabilities';
+import { useFormat } from '../../hooks/useFormat';
 import { useHoursText } from '../../hooks/useHoursText';
 import { useToday } from '../../hooks/useNow';
 import { SECTION_ICONS } from './sectionIcons';
 
 const PAYOUT_TONES = { pending: 'warning', active: 'success', restricted: 'danger' };
 
-function describeContact(t, { phone, showPhone, website, countryCode }) {
+function describeContact(t, { formatPhone, joinDetails }, { phone, showPhone, website, countryCode }) {
   const phoneText =
     phone && (showPhone ? formatPhone(phone, countryCode) : t('listings.summary.phoneHidden'));
   const websiteText = website?.replace(/^https?:\/\/(www\.)?/, '');
-  return [phoneText, websiteText].filter(Boolean).join(' · ');
+  return joinDetails([phoneText, websiteText]);
 }
 
 function PaymentsRow({ payoutStatus, onPress }) {
@@ -35,6 +35,7 @@ function PaymentsRow({ payoutStatus, onPress }) {
 /** `draft` and `plans` are null until they have loaded. */
 export default function SectionList({ gym, draft, plans, onOpenSection }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { formatRanges } = useHoursText();
   const capabilities = useCapabilities();
   const today = useToday(gym.timeZone);
@@ -44,7 +45,7 @@ export default function SectionList({ gym, draft, plans, onOpenSection }) {
     location: gym.address,
     hours: gym.hours.length > 0 ? todayText : gym.hoursNote,
     amenities: gym.amenities.length > 0 && t('listings.summary.amenities', { count: gym.amenities.length }),
-    contact: describeContact(t, draft ?? gym),
+    contact: describeContact(t, format, draft ?? gym),
     houseRules: gym.houseRules?.split('\n')[0],
     plans: plans ? t('listings.summary.plans', { count: plans.length }) : t('common.moreHints.Plans'),
     currency: gym.currency,
