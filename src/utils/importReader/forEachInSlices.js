@@ -6,7 +6,7 @@ const SLICE_SIZE = 100;
  */
 export async function forEachInSlices(items, handleItem, { signal, onProgress } = {}) {
   for (let startIndex = 0; startIndex < items.length && !signal?.aborted; startIndex += SLICE_SIZE) {
-    if (startIndex > 0) {
+    if (items.length > SLICE_SIZE) {
       onProgress?.(startIndex / items.length);
       await new Promise((resolve) => setTimeout(resolve));
     }

@@ -18,16 +18,22 @@ import { assertImportRowCount } from './readSheets.js';
 
 const MAX_WARNINGS_PER_RECORD = 20;
 
-function listDataRows(rows, { headerIndex, columns }) {
+async function createDataRowReaders(rows, { headerIndex, columns }) {
+  const columnsByField = Object.fromEntries(
+    IMPORT_FIELDS.map((field) => [field, listFieldColumns(columns, field)]),
+  );
   // Paged reports repeat their header.
   const isHeader = (cells) => columns.every(({ index, header }) => getCellLine(cells[index]) === header);
-  const dataRows = rows
-    .map((cells, index) => ({ row: index + 1, cells }))
-    .slice(headerIndex + 1)
-    .filter(({ cells }) => !isBlankRow(cells) && !isHeader(cells));
-  assertReason(dataRows.length > 0, 'import_no_rows');
-  assertImportRowCount(dataRows.length);
-  return dataRows;
+  const filledIndexes = [...rows.keys()].filter((index) => index > headerIndex && !isBlankRow(rows[index]));
+  const readers = [];
+  await forEachInSlices(filledIndexes, (rowIndex) => {
+    const cells = rows[rowIndex];
+    if (isHeader(cells)) return;
+    readers.push(createRowReader({ row: rowIndex + 1, cells }, columnsByField));
+    assertImportRowCount(readers.length);
+  });
+  assertReason(readers.length > 0, 'import_no_rows');
+  return readers;
 }
 
 /** Joins `repeat`, a later row of the same person, to `record`. Exports list one row per membership. */
@@ -53,13 +59,9 @@ function joinRepeatedRow(record, repeat, reader) {
  * `options` is `{ countryCode, currency, language, today, answers?, signal?, onProgress? }`.
  */
 export async function readRecords({ rows, uses1904Dates }, layout, options) {
-  const dataRows = listDataRows(rows, layout);
+  const readers = await createDataRowReaders(rows, layout);
   if (!hasNameColumn(layout)) return { records: [], rejected: [], questions: [{ type: 'nameColumn' }] };
 
-  const columnsByField = Object.fromEntries(
-    IMPORT_FIELDS.map((field) => [field, listFieldColumns(layout.columns, field)]),
-  );
-  const readers = dataRows.map((dataRow) => createRowReader(dataRow, columnsByField));
   const { conventions, questions } = await detectConventions(readers, options);
   const rowOptions = { ...options, ...conventions, uses1904Dates };
   const personIndex = createPersonIndex();

@@ -12,6 +12,7 @@ import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from './layout.js';
 import { isZipArchive, readWorkbook } from './readWorkbook.js';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+const DELIMITER_SAMPLE_LENGTH = 50_000;
 // Papa keeps the quotes of a cell that follows a separator and a space.
 const PADDED_QUOTED_CELL = /^ +"([^"]*)"$/;
 
@@ -38,7 +39,7 @@ function selectDelimiter(text) {
 function parseDelimitedText(rawText) {
   const text = rawText.replace(/\r\n?/g, '\n');
   const { data, errors } = Papa.parse(text, {
-    delimiter: selectDelimiter(text),
+    delimiter: selectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH)),
     newline: '\n',
     transform: (cell) => cell.replace(PADDED_QUOTED_CELL, '$1'),
   });
