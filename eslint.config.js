@@ -47,6 +47,20 @@ const INTERFACE_LITERALS = [
   },
 ];
 
+// Node and browsers have these, so no test would notice that a phone does not.
+const MISSING_ON_HERMES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Iterator' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'crypto' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { property: 'formatToParts' },
+].map((restriction) => ({ ...restriction, message: 'This is missing or incomplete on Hermes.' }));
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'dev/.data', 'test-results', 'screenshots']),
   expoConfig,
@@ -78,6 +92,11 @@ export default defineConfig([
   {
     files: ['src/screens/**', 'src/components/**', 'src/navigation/**'],
     rules: { 'no-restricted-syntax': ['error', ...SYSTEM_CLOCK, ...INTERFACE_LITERALS] },
+  },
+  {
+    files: ['index.js', 'App.js', 'src/**', 'functions/domain/**', 'dev/app/**', 'dev/standIns/**'],
+    ignores: ['**/*.web.js'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES] },
   },
   {
     files: ['functions/domain/**'],

@@ -9,6 +9,29 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const WALL_CLOCK_OPTIONS = {
+  hour12: false,
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+};
+
+// Hermes accepts only the zone names that the system lists. iOS omits Asia/Kolkata, and older systems omit
+// zones that were added or renamed since their release. Both zones of a pair have the same current rules.
+const EQUIVALENT_TIME_ZONES = [
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Punta_Arenas'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+];
+
 const wallClockFormatters = new Map();
 
 export function isValidDate(date) {
@@ -42,19 +65,21 @@ export function getEarliestDate(...dates) {
   return dates.reduce((earliest, date) => (date < earliest ? date : earliest));
 }
 
-function getWallClockFormatter(timeZone) {
-  if (!wallClockFormatters.has(timeZone)) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-    wallClockFormatters.set(timeZone, formatter);
+function createWallClockFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_OPTIONS, timeZone });
+  } catch (error) {
+    const equivalentZone = EQUIVALENT_TIME_ZONES.find((pair) => pair.includes(timeZone))?.find(
+      (name) => name !== timeZone,
+    );
+    if (!equivalentZone) throw error;
+    return new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_OPTIONS, timeZone: equivalentZone });
   }
+}
+
+function getWallClockFormatter(timeZone) {
+  if (!wallClockFormatters.has(timeZone))
+    wallClockFormatters.set(timeZone, createWallClockFormatter(timeZone));
   return wallClockFormatters.get(timeZone);
 }
 

@@ -35,9 +35,13 @@ export function listCurrencyOptions() {
   });
 }
 
-/** Lists every IANA zone, starting with `currentTimeZone` and those of `countryCode`. */
+/** Lists every country's IANA zones, starting with `currentTimeZone` and those of `countryCode`. */
 export function listTimeZoneOptions(countryCode, currentTimeZone) {
   const countryZones = getCountry(countryCode)?.timezones ?? [];
-  const timeZones = new Set([currentTimeZone, ...countryZones, ...Object.keys(getAllTimezones())]);
+  // On iOS, Hermes rejects the zones that belong to no country, such as Etc/GMT+5.
+  const worldZones = Object.values(getAllTimezones())
+    .filter((zone) => zone.countries.length > 0)
+    .map((zone) => zone.name);
+  const timeZones = new Set([currentTimeZone, ...countryZones, ...worldZones]);
   return [...timeZones].map((timeZone) => ({ value: timeZone, label: timeZone.replaceAll('_', ' ') }));
 }
