@@ -1,6 +1,6 @@
 // A transparent native modal in the interface's direction. Android's back and Escape call `onRequestClose`.
 import { useEffect, useState } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { runAfterModalDismissal } from '../utils/runAfterModalDismissal';
 import DirectionView from './DirectionView';
@@ -16,7 +16,8 @@ export default function ModalWindow({ label, isCovered = false, onRequestClose, 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={isCovered}
+      // Native modals nest and the system hides covered ones; in a browser they are siblings.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onRequestClose}
     >
       {/* A modal is a separate native root, which inherits neither gesture handling nor direction. */}

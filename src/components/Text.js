@@ -1,6 +1,7 @@
 // All text in the app: typeface, size, colour and direction come from the theme and the language.
 import { Text as NativeText, Platform } from 'react-native';
 import { getToneColor } from '../constants/theme';
+import { useScriptFonts } from '../hooks/useScriptFonts';
 import { useDirection, usePalette, useTextStyle } from '../hooks/useTheme';
 
 // iOS and Android have no 'start' or 'end'; they mirror 'left' and 'right' in a right-to-left layout.
@@ -24,6 +25,7 @@ export default function Text({
   const palette = usePalette();
   const direction = useDirection();
   const fontStyle = useTextStyle(variant, weight);
+  useScriptFonts(textProps.children);
   const textStyle = { color: getToneColor(palette, tone), textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1 };
 
   return (

@@ -13,6 +13,11 @@ function getStyleSheet(createStyles, theme) {
   return cache.get(createStyles);
 }
 
+// A browser takes each glyph from the first loaded family that has it; see useScriptFonts().
+function getFontStack(families, weight) {
+  return `${families[weight]}, ${TYPEFACES.hi.families[weight]}, ${TYPEFACES.ar.families[weight]}, sans-serif`;
+}
+
 export function usePalette() {
   return PALETTES[usePreferences((state) => state.theme)];
 }
@@ -33,8 +38,7 @@ export function useTextStyle(variant, weight = TYPOGRAPHY[variant].weight) {
   const { families, lineHeightScale } = TYPEFACES[useActiveLanguage((state) => state.language)];
   const { fontSize, lineHeight } = TYPOGRAPHY[variant];
   return {
-    // Browsers otherwise fall back to a serif face for glyphs that the bundled font lacks.
-    fontFamily: Platform.OS === 'web' ? `${families[weight]}, sans-serif` : families[weight],
+    fontFamily: Platform.OS === 'web' ? getFontStack(families, weight) : families[weight],
     fontSize,
     lineHeight: Math.round(lineHeight * lineHeightScale),
   };

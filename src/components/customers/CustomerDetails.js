@@ -8,6 +8,8 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import CustomerPassActions from '../desk/CustomerPassActions';
 
+const LINE_BREAK_OPPORTUNITY = '\u200b';
+
 export default function CustomerDetails({ customer, onEdit }) {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormat();
@@ -55,7 +57,7 @@ export default function CustomerDetails({ customer, onEdit }) {
         {email && (
           <ListRow
             icon="at"
-            title={email}
+            title={email.replace('@', `${LINE_BREAK_OPPORTUNITY}@`)}
             isUserText
             hint={t('customers.fields.email')}
             control={
