@@ -1,0 +1,90 @@
+// The parts of the kit whose phone behaviour the browser tests cannot reach.
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
+import { ActionSheet, DateField, Sheet, showToast, Text, TimeField } from '../../src/components';
+import '../../src/i18n';
+import { ServicesContext } from '../../src/services/ServicesContext';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const SERVICES = { clock: { now: () => Date.parse('2027-03-01T18:00Z') } };
+
+function renderField(field) {
+  render(<ServicesContext value={SERVICES}>{field}</ServicesContext>);
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function pickInNativePicker(fieldName, date) {
+  await pressButton(fieldName);
+  if (Platform.OS === 'android') {
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+    return;
+  }
+  fireEvent(await waitFor(() => screen.UNSAFE_getByType(DateTimePicker)), 'valueChange', {}, date);
+  await pressButton('Done');
+}
+
+describe('a sheet with unsaved input, after the system back action', () => {
+  const onClose = jest.fn();
+
+  beforeEach(async () => {
+    onClose.mockClear();
+    render(<Sheet title="Add a note" isDirty onClose={onClose} />);
+    await screen.findByText('Add a note');
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  });
+
+  it('stays open if the user keeps editing', async () => {
+    await pressButton('Keep editing');
+    await screen.findByText('Add a note');
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('closes if the user discards', async () => {
+    await pressButton('Discard');
+    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+});
+
+it('shows a toast once, above the topmost of nested sheets', async () => {
+  render(
+    <Sheet title="Outer">
+      <Sheet title="Inner">
+        <Text>Inner content</Text>
+      </Sheet>
+    </Sheet>,
+  );
+  await screen.findByText('Inner content');
+  act(() => showToast('Saved'));
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
+});
+
+it('closes a menu before running the chosen action', async () => {
+  const calls = [];
+  const actions = [{ label: 'Archive', onPress: () => calls.push('action') }];
+  render(<ActionSheet title="Menu" actions={actions} onClose={() => calls.push('close')} />);
+  await pressButton('Archive');
+  await waitFor(() => expect(calls).toEqual(['close', 'action']));
+});
+
+it('keeps the calendar date picked late in the local day', async () => {
+  const onChange = jest.fn();
+  renderField(<DateField label="Start date" value="2027-01-31" onChange={onChange} />);
+  await pickInNativePicker('Start date: 31 Jan 2027', new Date(2027, 1, 28, 23, 59));
+  expect(onChange).toHaveBeenCalledWith('2027-02-28');
+});
+
+it('returns the picked time as HH:mm', async () => {
+  const onChange = jest.fn();
+  renderField(<TimeField label="Opens" value={null} onChange={onChange} />);
+  await pickInNativePicker('Opens: Choose', new Date(2000, 0, 1, 17, 5));
+  expect(onChange).toHaveBeenCalledWith('17:05');
+});
