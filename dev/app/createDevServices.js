@@ -1,3 +1,4 @@
+import { disableNetwork } from 'firebase/firestore';
 import { createBackend } from '../../src/services/backend/createBackend';
 import { createFirebase } from '../../src/services/backend/createFirebase';
 import deviceLocation from '../../src/services/device/location';
@@ -24,7 +25,8 @@ export async function createDevServices() {
 
   // Defined by test/support/browser/openApp.js, which drives the app through it.
   const automation = globalThis.gymnookAutomation;
-  if (automation) Object.assign(automation, { clock, preferences: usePreferences });
+  const disconnect = () => disableNetwork(backend.db);
+  if (automation) Object.assign(automation, { clock, disconnect, preferences: usePreferences });
   if (automation?.credentials) await backend.auth.signInWithPassword(automation.credentials);
 
   return {

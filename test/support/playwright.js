@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { clearProject } from '../../dev/stack/emulatorApi.js';
 import { readLog } from '../../dev/stack/emulators.js';
 import { getCurrentStack, PROJECT_ID } from '../../dev/stack/stackConfig.js';
-import { applyClockOffset, collectErrors, openApp } from './browser/openApp.js';
+import { applyClockOffset, closeApp, collectErrors, openApp } from './browser/openApp.js';
 import { startAppServer } from './browser/startAppServer.js';
 import { DEFAULT_TEST_INSTANT } from './testInstant.js';
 
@@ -50,7 +50,7 @@ export const test = base.extend({
       await openApp(page, user, path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeApp));
   },
 
   async setClock({ browser, server }, provide) {

@@ -35,6 +35,14 @@ export async function openApp(page, user, path, { usesDeviceLocation = true } = 
   await page.locator('#root > *').first().waitFor({ state: 'attached' });
 }
 
+/** Closes `context` after ending its listeners, which the emulator would keep evaluating on every write. */
+export async function closeApp(context) {
+  await Promise.allSettled(
+    context.pages().map((page) => page.evaluate(() => globalThis.gymnookAutomation?.disconnect?.())),
+  );
+  await context.close();
+}
+
 /** Applies the stack clock's `offsetMs` in `page` and makes mounted screens read the time again. */
 export function applyClockOffset(page, offsetMs) {
   return page.evaluate((offset) => {

@@ -1,7 +1,7 @@
 import { LOGINS } from '../../../dev/seed/logins.js';
 import { resolveFromRoot } from '../../../dev/stack/paths.js';
 import { CONTEXT_OPTIONS } from '../browser/chromium.js';
-import { applyPreferences, collectErrors, openApp } from '../browser/openApp.js';
+import { applyPreferences, closeApp, collectErrors, openApp } from '../browser/openApp.js';
 import { findAccessibilityProblems, findLayoutProblems, waitUntilSettled } from './inspectPage.js';
 
 const VIEWPORT_HEIGHTS = { 360: 740, 390: 844 };
@@ -60,6 +60,6 @@ export async function visitStop({ browser, server, demo }, stop, variants) {
     problems.push(error.message);
     await saveScreenshot(page, stop, `${variants.widths[0]}-failed`);
   }
-  await context.close();
+  await closeApp(context);
   return problems;
 }
