@@ -7,7 +7,7 @@ import { isProcessRunning } from './processes.js';
 import { createStackConfig, setCurrentStack } from './stackConfig.js';
 
 export const SHARED_STACK_PATH = resolveFromRoot('.cache/stack.json');
-export const SERVER_SOURCES = ['functions', 'dev/ports', 'dev/stack'];
+export const SERVER_SOURCES = ['functions', 'dev/payments', 'dev/ports', 'dev/stack'];
 
 /** Records `stack` for acquireStack() to reuse while the process `pid` is running. */
 export function shareStack(stack, pid, sourceHash) {

@@ -15,7 +15,6 @@ const OPTIONS = {
   themes: { type: 'string' },
   language: { type: 'string' },
   short: { type: 'boolean', default: false },
-  reseed: { type: 'boolean', default: false },
 };
 
 /** Returns the stops whose `<area>/<name>` id starts with any of `prefixes`, or all without a prefix. */
@@ -43,7 +42,7 @@ runCommand(async () => {
 
   await acquireStack({ withFunctions: true });
   const { browser, server } = await launchApp();
-  const demo = await loadDemoData(server, { reseed: flags.reseed });
+  const demo = await loadDemoData(server);
 
   let failedCount = 0;
   for (const stop of stops) {
