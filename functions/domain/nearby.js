@@ -14,16 +14,26 @@ const GYMS_PER_RING = 20;
 const MIN_RING_GROWTH = 1.1;
 const MAX_RING_GROWTH = 4;
 // Smaller cells read fewer gyms outside the ring but need more queries.
-const CELL_SIZE_PER_RING_KM = 0.8;
+const PREFERRED_CELL_KM = 1.1;
+const MIN_CELL_TO_RING_RATIO = 0.8;
+const MAX_CELL_TO_RING_RATIO = 1.4;
 // Cells become slivers near the poles, where following the ring closely would take thousands of them.
 const MAX_CELLS_PER_RING = 48;
 const ROUNDING_MARGIN_KM = 1e-6;
 
+function clampValue(value, min, max) {
+  return Math.min(Math.max(value, min), max);
+}
+
 /** Divides `cells` into those that touch the ring and those outside it, splitting the largest first. */
 function partitionCells(cells, centre, ringKm) {
+  const maxCellKm = clampValue(
+    PREFERRED_CELL_KM,
+    ringKm * MIN_CELL_TO_RING_RATIO,
+    ringKm * MAX_CELL_TO_RING_RATIO,
+  );
   const isTouching = (cell) => getDistanceToCellKm(centre, cell) <= ringKm + ROUNDING_MARGIN_KM;
-  const isTooLarge = (cell) =>
-    canSplitCell(cell) && getCellSizeKm(cell, centre.lat) > ringKm * CELL_SIZE_PER_RING_KM;
+  const isTooLarge = (cell) => canSplitCell(cell) && getCellSizeKm(cell, centre.lat) > maxCellKm;
 
   const outsideCells = [];
   let candidates = cells;
@@ -42,7 +52,7 @@ function partitionCells(cells, centre, ringKm) {
 /** Sizes the next ring to add about GYMS_PER_RING gyms at the density found so far. */
 function getNextRingKm(coveredKm, foundCount) {
   const growth = Math.sqrt((foundCount + GYMS_PER_RING) / foundCount);
-  return coveredKm * Math.min(Math.max(growth, MIN_RING_GROWTH), MAX_RING_GROWTH);
+  return coveredKm * clampValue(growth, MIN_RING_GROWTH, MAX_RING_GROWTH);
 }
 
 function compareCandidates(first, second) {
