@@ -26,6 +26,7 @@ export default function PagedList({
   footer,
   empty,
   skeleton,
+  cellStyle,
   ...listProps
 }) {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export default function PagedList({
   const statusWithoutRows = query.status === 'ready' ? 'empty' : query.status;
 
   function renderCell(cell) {
-    if (!isGrouped) return <View style={styles.separateCell}>{renderItem(cell)}</View>;
+    if (!isGrouped) return <View style={[styles.separateCell, cellStyle]}>{renderItem(cell)}</View>;
     const isFirst = cell.index === 0;
     const isLast = cell.index === items.length - 1;
     return (

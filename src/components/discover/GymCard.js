@@ -27,7 +27,7 @@ export default function GymCard({
   const { hasOnlinePurchase, hasFreeTrial } = gym.priceSummary;
 
   return (
-    <Card isPadded={false} style={[isHighlighted && styles.highlighted, style]}>
+    <Card isPadded={false} style={[styles.card, isHighlighted && styles.highlighted, style]}>
       <Touchable onPress={() => openGym(gym)} onHoverIn={onHover} onFocus={onHover} style={styles.button}>
         <View aria-hidden style={[styles.cover, isCompact && styles.compactCover]}>
           <GymPhoto photo={gym.photos[0]} style={styles.photo} />
@@ -54,6 +54,7 @@ export default function GymCard({
 }
 
 const createStyles = (palette) => ({
+  card: { flexGrow: 1 },
   highlighted: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
   button: { flexGrow: 1 },
   cover: { aspectRatio: 2.1, backgroundColor: palette.surface },

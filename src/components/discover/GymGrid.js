@@ -19,7 +19,7 @@ export default function GymGrid({ renderItem, style, ...listProps }) {
     const columnIndex = cell.index % columnCount;
     const paddingStart = (SPACING.gap * columnIndex) / columnCount;
     const paddingEnd = (SPACING.gap * (columnCount - 1 - columnIndex)) / columnCount;
-    return <View style={{ paddingStart, paddingEnd }}>{renderItem(cell)}</View>;
+    return <View style={[styles.cell, { paddingStart, paddingEnd }]}>{renderItem(cell)}</View>;
   }
 
   return (
@@ -29,6 +29,7 @@ export default function GymGrid({ renderItem, style, ...listProps }) {
           key={columnCount}
           numColumns={columnCount}
           renderItem={renderCell}
+          cellStyle={styles.cell}
           skeleton={<GymCardSkeleton />}
           {...listProps}
         />
@@ -37,4 +38,4 @@ export default function GymGrid({ renderItem, style, ...listProps }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, cell: { flexGrow: 1 } });

@@ -93,7 +93,7 @@ export default function PriceFilter({ gyms, currency, value, onChange }) {
       {prices.length > 0 && (
         // Screen readers and keyboards set the same value in the field below.
         <DirectionView direction="ltr" aria-hidden>
-          <PriceHistogram prices={prices} rangeMinor={rangeMinor} limitMinor={amount.data ?? rangeMinor} />
+          <PriceHistogram prices={prices} rangeMinor={rangeMinor} limitMinor={amount.data ?? Infinity} />
           <Slider
             key={rangeMinor}
             maximumValue={rangeMinor}

@@ -50,7 +50,7 @@ export default function ResultsView({ results, isMapExpanded, onToggleMap, onCha
           />
         </DirectionView>
         {isMapExpanded && (
-          <View style={[styles.preview, { marginBottom: insets.bottom }]}>
+          <View style={[styles.preview, isWide && styles.cornerPreview, { marginBottom: insets.bottom }]}>
             {selectedGym && (
               <GymCard
                 gym={selectedGym}
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
   sideList: { flex: 5 },
   expandedMap: { flex: 1, borderRadius: 0 },
   toggle: { alignItems: 'flex-start', padding: SPACING.gap, pointerEvents: 'box-none' },
+  cornerPreview: { alignSelf: 'flex-end' },
   // The bottom margin leaves Google's logo and terms visible.
   preview: {
     position: 'absolute',
