@@ -4,6 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { imageBase64Schema, MAX_PHOTO_EDGE } from '../../../functions/domain/photos/photoLimits';
 import { assertReason, ReasonError } from '../../../functions/domain/ReasonError';
+import { launchPhotoLibrary } from './photoLibrary';
 
 const COMPRESSION_QUALITY = 0.85;
 const MAX_FILE_BYTES = 50 * 1024 * 1024;
@@ -22,8 +23,7 @@ async function launchCamera() {
 }
 
 function launchLibrary(maxCount) {
-  const options = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount, orderedSelection: true };
-  return ImagePicker.launchImageLibraryAsync(options).catch(rejectWithReason('not_an_image'));
+  return launchPhotoLibrary(maxCount).catch(rejectWithReason('not_an_image'));
 }
 
 /** Returns the chosen assets, or [] if cancelled. `source` is 'library' or 'camera'. Browsers ignore `maxCount`. */
