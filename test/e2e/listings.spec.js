@@ -70,6 +70,15 @@ test('check 1: a gym created without photos cannot be published', async ({ serve
   ]);
 });
 
+test('text typed in an unsubmitted wizard step survives a restart', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser({ role: 'owner' }), '/my-gym/create');
+  await getField(page, 'Gym name').fill('Kraftwerk Mitte');
+
+  await page.reload();
+
+  await expect(getField(page, 'Gym name')).toHaveValue('Kraftwerk Mitte');
+});
+
 test('check 2: a member 3 km away finds a published gym within 5 km, but not 2 km', async ({
   server,
   openApp,
@@ -112,7 +121,7 @@ test('photos upload upright and flattened, and a failed one does not affect the 
       'rotated.jpg',
       createImage({ width: 4000, height: 3000 }).withMetadata({ orientation: 6 }),
     ),
-    { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not an image') },
+    { name: 'notes.pdf', mimeType: 'application/pdf', buffer: Buffer.from('not an image') },
     await createFile('logo.png', createImage({ channels: 4, background: 'transparent' })),
   ]);
   await expect(getButton(page, 'Edit photo 2')).toBeVisible();

@@ -37,10 +37,11 @@ function FirstStep() {
   async function createGym(offset, changes) {
     if (changes) {
       const { ok } = await run({ ...draft, ...changes, wizardStep: WIZARD_STEPS[offset] });
-      if (!ok) return;
+      if (!ok) return false;
       setIsCreated(true);
     }
     if (offset === 0) openScreen('MyGym');
+    return true;
   }
 
   // The step stays busy until the new gym reaches the session, which replaces this component.
@@ -65,10 +66,11 @@ function RemainingSteps({ draft }) {
     reset();
     if (changes || offset > 0) {
       const { ok } = await run({ gymId: draft.gymId, changes: { ...changes, wizardStep } });
-      if (!ok) return;
+      if (!ok) return false;
     }
     if (offset === 0 || wizardStep === null) openScreen('MyGym');
     else setStepIndex(stepIndex + offset);
+    return true;
   }
 
   const step = WIZARD_STEPS[stepIndex];
