@@ -36,6 +36,7 @@ export async function applyPaymentSuccess(eventContext, onlinePayment, { payment
       amountMinor,
       currency,
       refundId,
+      buyerId: userId,
       isBuyerDeleted,
     };
     const updatedPayment = await commitPayment(context, transaction, transactionId, (account, ruleContext) =>

@@ -66,8 +66,16 @@ export const paymentEvent = {
     if (method !== 'POST') return response.sendStatus(405);
     const event = rawBody && (await context.ports.payments.paymentEvent({ rawBody, headers }));
     if (!event) return response.sendStatus(400);
-    const isApplied =
-      event.type === 'ignored' || (await applyEvent(context, paymentEventSchema.parse(event)));
+    if (event.type === 'ignored') return response.sendStatus(200);
+    const { data: validEvent, error } = paymentEventSchema.safeParse(event);
+    if (error) {
+      context.logger.error(
+        `payments.paymentEvent returned an invalid event with eventId=${event.eventId}`,
+        error,
+      );
+      return response.sendStatus(400);
+    }
+    const isApplied = await applyEvent(context, validEvent);
     return response.sendStatus(isApplied ? 200 : 409);
   },
 };

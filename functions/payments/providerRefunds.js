@@ -12,16 +12,16 @@ export function getRefundReference({ db }, refundId) {
 }
 
 /**
- * `refund` is `{ id, gymId, transactionId, paymentId, payoutAccountId, amountMinor, currency, isAutomatic }`.
- * An automatic refund returns money that bought nothing.
+ * `refund` is `{ id, gymId, transactionId, paymentId, payoutAccountId, amountMinor, currency, isAutomatic,
+ * note? }`. An automatic refund returns money that bought nothing. `note` is kept until the refund has finished.
  */
-export function queueRefund(context, transaction, { id, ...refund }) {
+export function queueRefund(context, transaction, { id, note = null, ...refund }) {
   const state = { reference: id, status: 'pending', retryAt: context.now + RECONCILE_DELAY_MS };
-  transaction.create(getRefundReference(context, id), { ...refund, ...state });
+  transaction.create(getRefundReference(context, id), { ...refund, ...state, note });
 }
 
 /** Records the provider's final `status` for the attempt `reference`. A repeat changes nothing. */
-export function finishRefund(context, { reference, status, note }) {
+export function finishRefund(context, { reference, status }) {
   const { db, now, logger } = context;
   const query = db.collection('providerRefunds').where('reference', '==', reference).limit(1);
   return db.runTransaction(async (transaction) => {
@@ -44,14 +44,17 @@ export function finishRefund(context, { reference, status, note }) {
       await createGymContext(context, gymId),
       transaction,
       transactionId,
-      (account, ruleContext) => applyOutcome(account, { transactionId, refundId, note }, ruleContext),
+      (account, ruleContext) => {
+        const note = account.customer.erasedAt ? null : refund.note;
+        return applyOutcome(account, { transactionId, refundId, note }, ruleContext);
+      },
     );
-    transaction.update(getRefundReference(context, refundId), { status, retryAt: null });
+    transaction.update(getRefundReference(context, refundId), { status, retryAt: null, note: null });
   });
 }
 
 /** Sends a queued refund and returns its status. An unknown outcome stays pending for reconcileRefunds. */
-export async function submitRefund(context, refundId, note) {
+export async function submitRefund(context, refundId) {
   const refund = await readDocument(getRefundReference(context, refundId));
   if (refund.status !== 'pending') return refund.status;
   const { reference, paymentId, payoutAccountId, amountMinor, currency } = refund;
@@ -63,7 +66,7 @@ export async function submitRefund(context, refundId, note) {
       amountMinor,
       currency,
     });
-    if (status !== 'pending') await finishRefund(context, { reference, status, note });
+    if (status !== 'pending') await finishRefund(context, { reference, status });
     return status;
   } catch (error) {
     context.logger.error(`The refund with refundId=${refundId} has an unknown outcome`, error);

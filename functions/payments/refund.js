@@ -10,7 +10,7 @@ import { commitPayment, getOnlinePaymentReference } from './commitPayment.js';
 import { assertPaymentsEnabled } from './provider.js';
 import { queueRefund, submitRefund } from './providerRefunds.js';
 
-async function reserveOnlineRefund(context, transaction, { transactionId, amountMinor }) {
+async function reserveOnlineRefund(context, transaction, { transactionId, amountMinor, note }) {
   const payment = await readGymDocument(context, 'transactions', transactionId, transaction);
   assertReason(!isDeskPayment(payment), 'not_online_payment');
   // The payment's own account, which after a transfer is no longer the gym's.
@@ -21,7 +21,7 @@ async function reserveOnlineRefund(context, transaction, { transactionId, amount
   );
   const { gymId, providerPaymentId: paymentId, currency } = payment;
   const request = { gymId, transactionId, paymentId, payoutAccountId, amountMinor, currency };
-  queueRefund(context, transaction, { ...request, id: refundId, isAutomatic: false });
+  queueRefund(context, transaction, { ...request, id: refundId, isAutomatic: false, note });
   return refundId;
 }
 
@@ -38,7 +38,7 @@ export const refund = {
     const refundId = await runOnce(context, input.requestId, (transaction) =>
       reserveOnlineRefund(context, transaction, input),
     );
-    const status = await submitRefund(context, refundId, input.note);
+    const status = await submitRefund(context, refundId);
     assertReason(status !== 'failed', 'refund_failed');
     return { status };
   },

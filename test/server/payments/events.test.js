@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '../../../functions/domain/calendar.js';
 import { ALL_TIME, getTotalsId } from '../../../functions/domain/memberships/totals.js';
@@ -128,6 +129,10 @@ test('a success after the expiry is honoured', async () => {
 const LATE_REFUND_CAUSES = {
   'the member has bought again': ({ uid }) => buyPlan(gym, { uid }),
   'the account is deleted': ({ uid }) => server.db.collection('deletedUsers').doc(uid).set({}),
+  'the gym has unlinked the account': async ({ transactionId }) => {
+    const { customerId } = await server.read('transactions', transactionId);
+    await gym.call('unlinkCustomer', { customerId, qrToken: randomUUID() });
+  },
   'the term has passed': () => server.clock.advance(40 * DAY_MS),
 };
 for (const [description, applyCause] of Object.entries(LATE_REFUND_CAUSES)) {
@@ -187,4 +192,22 @@ test('an automatic refund that fails is retried the next day', async () => {
   server.clock.advance(DAY_MS);
   await server.runJob('reconcileRefunds');
   assert.deepEqual(await listRefundedAmounts(checkout), [100]);
+});
+
+test('a payment that arrives after the owner has closed the gym is refunded', async () => {
+  const closingGym = await createOnlineGym();
+  const checkout = await startCheckout(closingGym);
+  await closingGym.call('unpublishGym');
+  await closingGym.call('deleteAccount');
+  await provider.deliverEvent(await submitCard(checkout));
+  assert.deepEqual(await listRefundedAmounts(checkout), [4900]);
+});
+
+test('a day pass that is paid after its midnight is refunded', async () => {
+  const dayPassGym = await createOnlineGym({ durationUnit: 'day' });
+  server.clock.set('2028-01-10T23:58:00-06:00');
+  const checkout = await startCheckout(dayPassGym);
+  server.clock.advance(5 * MINUTE_MS);
+  await provider.deliverEvent(await submitCard(checkout));
+  assert.deepEqual(await listRefundedAmounts(checkout), [4900]);
 });

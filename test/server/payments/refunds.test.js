@@ -98,3 +98,14 @@ test('refunds are allowed through day 180', async () => {
   server.clock.advance(DAY_MS);
   await assert.rejects(requestRefund(checkout, 1000), { reason: 'refund_window_passed' });
 });
+
+test("a refund that settles later keeps the owner's note", async () => {
+  const checkout = await buyPlan(gym, { card: LATE_CARD });
+  await requestRefund(checkout, 1000, { note: 'Sauna was closed' });
+  await deliverRefundEvent(checkout, 'refund_succeeded');
+  const [{ note }] = await server.list('customerEvents', {
+    transactionId: checkout.transactionId,
+    type: 'refunded',
+  });
+  assert.equal(note, 'Sauna was closed');
+});
