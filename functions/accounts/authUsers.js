@@ -16,3 +16,10 @@ export async function catchAuthError(request, errorCode) {
     return null;
   }
 }
+
+/** Returns the caller's `{ email, phone }` from Auth, where the user may be gone before any tombstone exists. */
+export async function readAuthContact({ auth, caller }) {
+  const user = await catchAuthError(auth.getUser(caller.uid), 'auth/user-not-found');
+  assertReason(user, 'account_deleted');
+  return { email: user.email ?? null, phone: user.phoneNumber ?? null };
+}

@@ -1,10 +1,11 @@
 // Account deletion. Every step may be repeated, so an interrupted clean-up is simply run again.
 import { z } from 'zod';
 import { eraseCustomer } from '../customers/eraseCustomer.js';
+import { removeAccountLink } from '../desk/passes.js';
 import { getLocalDate } from '../domain/calendar.js';
-import { updateCustomer } from '../domain/memberships/account.js';
 import { assertReason } from '../domain/ReasonError.js';
 import { commitCustomer } from '../memberships/commitCustomer.js';
+import { createQrToken } from '../memberships/createQrToken.js';
 import { anonymizeUserInThreads } from '../messaging/threadCopies.js';
 import { deletePhotosWhere } from '../photos/photoStore.js';
 import { createGymContext } from '../runtime/createGymContext.js';
@@ -19,22 +20,31 @@ async function readOwnedGym({ db }, userId) {
   return gym;
 }
 
-/** A gym keeps the details of someone who owes it money; the record only loses its link to the account. */
+/** A gym whose owner has left cannot collect a debt. */
+function getCollectableMinor(gym, customer) {
+  return gym.ownerId ? customer.owedMinor : 0;
+}
+
+/** A gym keeps the details of someone who owes it money; the record only loses its link and its old passes. */
 async function releaseCustomer(userContext, customer) {
   const context = await createGymContext(userContext, customer.gymId);
-  if (customer.owedMinor === 0) return eraseCustomer(context, customer.id);
+  if (getCollectableMinor(context.gym, customer) === 0) return eraseCustomer(context, customer.id);
+  // The Auth trigger runs the same clean-up concurrently, and may have unlinked the record already.
+  const unlinkOnce = (account, ruleContext) =>
+    account.customer.userId === customer.userId
+      ? removeAccountLink(account, { qrToken: createQrToken() }, ruleContext)
+      : account;
   return context.db.runTransaction((transaction) =>
-    commitCustomer(context, transaction, customer.id, (account) => updateCustomer(account, { userId: null })),
+    commitCustomer(context, transaction, customer.id, unlinkOnce),
   );
 }
 
-export async function deleteUserData(context, userId) {
-  const { db, auth, now } = context;
-  // The rules and the endpoint wrapper refuse the user from this write on.
-  const tombstone = db.collection('deletedUsers').doc(userId);
-  await tombstone.set({ deletionRequestedAt: now, isComplete: false });
-  await catchAuthError(auth.deleteUser(userId), 'auth/user-not-found');
+function getTombstoneReference({ db }, userId) {
+  return db.collection('deletedUsers').doc(userId);
+}
 
+async function removeUserRecords(context, userId) {
+  await catchAuthError(context.auth.deleteUser(userId), 'auth/user-not-found');
   const gym = await readOwnedGym(context, userId);
   if (gym) await closeGym(context, gym);
   for (const customer of await readLinkedCustomers(context, userId)) await releaseCustomer(context, customer);
@@ -43,7 +53,22 @@ export async function deleteUserData(context, userId) {
   await deleteDocumentsWhere(context, 'savedGyms', 'userId', userId);
   await deleteDocumentsWhere(context, 'deliveries', 'userId', userId);
   await getProfileReference(context, userId).delete();
-  await tombstone.update({ isComplete: true });
+}
+
+/** A failure leaves the tombstone incomplete, so that finishAccountDeletions tries again. */
+async function tryCleanUp(context, userId) {
+  try {
+    await removeUserRecords(context, userId);
+    await getTombstoneReference(context, userId).update({ isComplete: true });
+  } catch (error) {
+    context.logger.error(`Could not finish deleting userId=${userId}`, error);
+  }
+}
+
+export async function deleteUserData(context, userId) {
+  // The rules and the endpoint wrapper refuse the user from this write on.
+  await getTombstoneReference(context, userId).set({ deletionRequestedAt: context.now, isComplete: false });
+  await tryCleanUp(context, userId);
 }
 
 /** What the user is warned of before deleting: running memberships and debts. */
@@ -52,7 +77,8 @@ export const previewAccountDeletion = {
   schema: z.object({}),
   async handle(context) {
     const customers = await readLinkedCustomers(context, context.caller.uid);
-    const records = customers.map(async ({ gymId, owedMinor, lastCoveredDate }) => {
+    const records = customers.map(async (customer) => {
+      const { gymId, lastCoveredDate } = customer;
       const { gym } = await createGymContext(context, gymId);
       const isCovered =
         lastCoveredDate !== null && lastCoveredDate >= getLocalDate(context.now, gym.timeZone);
@@ -60,7 +86,7 @@ export const previewAccountDeletion = {
         gymId,
         gymName: gym.name,
         currency: gym.currency,
-        owedMinor,
+        owedMinor: getCollectableMinor(gym, customer),
         coveredUntil: isCovered ? lastCoveredDate : null,
       };
     });
@@ -84,7 +110,7 @@ export const finishAccountDeletions = {
   run(context) {
     const query = context.db.collection('deletedUsers').where('isComplete', '==', false);
     return forEachPage(query, async (tombstones) => {
-      for (const { id } of tombstones) await deleteUserData(context, id);
+      for (const { id } of tombstones) await tryCleanUp(context, id);
     });
   },
 };

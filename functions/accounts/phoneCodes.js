@@ -28,16 +28,28 @@ function hashCode(context, phone, code) {
   return hashWithSecret(context, 'phoneCode', `${phone}:${code}`);
 }
 
+/** Refuses if `phone` may not be sent a code now. Returns the attempts that carry over to the next code. */
+async function assertCanResend(context, phone, transaction) {
+  const { now } = context;
+  const storedCode = await readDocument(getCodeReference(context, phone), transaction);
+  const { sentAt = 0, attemptCount: previousCount } = storedCode ?? {};
+  const attemptCount = now < sentAt + ATTEMPT_RESET_MS ? previousCount : 0;
+  assertReason(attemptCount < MAX_CODE_ATTEMPTS, 'code_locked');
+  assertReason(now >= sentAt + RESEND_DELAY_SECONDS * 1000, 'rate_limited');
+  return attemptCount;
+}
+
 function storeCode(context, phone, code) {
   const { db, now } = context;
-  const reference = getCodeReference(context, phone);
   return db.runTransaction(async (transaction) => {
-    const { sentAt = 0, attemptCount: previousCount } = (await readDocument(reference, transaction)) ?? {};
-    const attemptCount = now < sentAt + ATTEMPT_RESET_MS ? previousCount : 0;
-    assertReason(attemptCount < MAX_CODE_ATTEMPTS, 'code_locked');
-    assertReason(now >= sentAt + RESEND_DELAY_SECONDS * 1000, 'rate_limited');
+    const attemptCount = await assertCanResend(context, phone, transaction);
     const codeHash = hashCode(context, phone, code);
-    transaction.set(reference, { codeHash, attemptCount, sentAt: now, deleteAfter: new Date(now + DAY_MS) });
+    transaction.set(getCodeReference(context, phone), {
+      codeHash,
+      attemptCount,
+      sentAt: now,
+      deleteAfter: new Date(now + DAY_MS),
+    });
   });
 }
 
@@ -47,6 +59,8 @@ export async function sendPhoneCode(context, { phone, language }) {
   // A second spelling of one number, such as with its trunk prefix, would get limits of its own.
   assertReason(country && parsePhoneNumberFromString(phone).number === phone, 'invalid_phone');
   assertReason(ports.sms && settings.smsCountries.includes(country), 'phone_country_unsupported');
+  // Before the daily limits, so that a refused request does not use them up.
+  await assertCanResend(context, phone);
   await enforceRateLimit(context, `phoneCode:${phone}`, SENDS_PER_NUMBER);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -68,14 +82,17 @@ export async function sendPhoneCode(context, { phone, language }) {
 export async function consumePhoneCode(context, { phone, code }) {
   const { now } = context;
   const reference = getCodeReference(context, phone);
+  const { codeHash, sentAt } = (await readDocument(reference)) ?? {};
+  assertReason(codeHash, 'code_expired');
   // Counting before comparing means that parallel guesses cannot share one attempt.
   await reference.set(
     { attemptCount: FieldValue.increment(1), deleteAfter: new Date(now + DAY_MS) },
     { merge: true },
   );
-  const { attemptCount, codeHash, sentAt } = (await readDocument(reference)) ?? {};
-  assertReason(codeHash, 'code_expired');
-  assertReason(attemptCount <= MAX_CODE_ATTEMPTS, 'code_locked');
+  const countedCode = await readDocument(reference);
+  // A new code can reset attemptCount, which would leave this guess uncounted.
+  assertReason(countedCode?.codeHash === codeHash, 'code_expired');
+  assertReason(countedCode.attemptCount <= MAX_CODE_ATTEMPTS, 'code_locked');
   assertReason(now < sentAt + CODE_LIFETIME_MS, 'code_expired');
   assertReason(codeHash === hashCode(context, phone, code), 'wrong_code');
   await context.db.runTransaction(async (transaction) => {

@@ -5,6 +5,7 @@ import { assertReason } from '../domain/ReasonError.js';
 import { renameMemberInThreads } from '../messaging/threadCopies.js';
 import { attachPhoto, deletePhoto, PHOTO_UPLOAD_OPTIONS, storePhoto } from '../photos/photoStore.js';
 import { readDocument } from '../runtime/documents.js';
+import { readAuthContact } from './authUsers.js';
 
 export const OWNER_ROLES = ['member', 'owner'];
 
@@ -23,15 +24,15 @@ export const createProfile = {
   access: 'user',
   schema: newProfileSchema,
   async handle(context, { displayName, language, role }) {
-    const { db, auth, caller, now } = context;
-    const { email = null, phoneNumber = null } = await auth.getUser(caller.uid);
+    const { db, caller, now } = context;
+    const { email, phone } = await readAuthContact(context);
     const reference = getProfileReference(context, caller.uid);
     await db.runTransaction(async (transaction) => {
       if (await readDocument(reference, transaction)) return;
       transaction.create(reference, {
         displayName,
         email,
-        phone: phoneNumber,
+        phone,
         photoId: null,
         photoUrl: null,
         language,
@@ -55,15 +56,14 @@ export const becomeOwner = {
   },
 };
 
-/** Copies what the user changed directly: the Auth email to the profile, and the display name to threads. */
+/** Copies the Auth email and phone to the profile, and the display name to threads. */
 export const syncProfile = {
   access: 'user',
   schema: z.object({}),
   rateLimit: { maxCount: 30, windowMinutes: 60 },
   async handle(context) {
     const { id, displayName } = await readProfile(context);
-    const { email = null } = await context.auth.getUser(id);
-    await getProfileReference(context, id).update({ email });
+    await getProfileReference(context, id).update(await readAuthContact(context));
     await renameMemberInThreads(context, id, displayName);
   },
 };

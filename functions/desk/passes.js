@@ -14,19 +14,23 @@ function endEarlierPasses(account, { qrToken }, ruleContext) {
   return replacePassTokens(account, { qrToken }, ruleContext);
 }
 
-// The unlinked phone keeps its offline copy of the pass, so that pass must stop working.
-function removeAccountLink(account, input, ruleContext) {
-  assertReason(account.customer.userId, 'customer_not_linked');
-  assertReason(
-    !account.memberships.some(({ status }) => status === 'pending_payment'),
-    'unlink_during_checkout',
-  );
+/** The unlinked phone keeps its offline copy of the pass, so `input.qrToken` replaces every pass token. */
+export function removeAccountLink(account, input, ruleContext) {
   const unlinked = addEvent(
     updateCustomer(account, { userId: null }),
     { type: 'account_unlinked' },
     ruleContext,
   );
   return endEarlierPasses(unlinked, input, ruleContext);
+}
+
+function unlinkAtDesk(account, input, ruleContext) {
+  assertReason(account.customer.userId, 'customer_not_linked');
+  assertReason(
+    !account.memberships.some(({ status }) => status === 'pending_payment'),
+    'unlink_during_checkout',
+  );
+  return removeAccountLink(account, input, ruleContext);
 }
 
 function createPassEndpoint(applyRule) {
@@ -43,4 +47,4 @@ function createPassEndpoint(applyRule) {
 }
 
 export const reissuePass = createPassEndpoint(endEarlierPasses);
-export const unlinkCustomer = createPassEndpoint(removeAccountLink);
+export const unlinkCustomer = createPassEndpoint(unlinkAtDesk);

@@ -1,14 +1,12 @@
-import { randomBytes } from 'node:crypto';
 import { registerTags } from '../customers/tagCatalog.js';
 import { EMPTY_CUSTOMER_DETAILS, getConsentFields } from '../domain/customers/details.js';
 import { deriveAccount } from '../domain/memberships/deriveAccount.js';
 import { createImportedAccount } from '../domain/memberships/importedAccount.js';
 import { getRuleContext } from '../memberships/commitCustomer.js';
+import { createQrToken } from '../memberships/createQrToken.js';
 import { EMPTY_ACCOUNT, writeAccountDocuments } from '../memberships/writeAccount.js';
 import { readDocument, readGymDocument } from '../runtime/documents.js';
 import { getChunkReference, updateImport } from './importDocuments.js';
-
-const QR_TOKEN_BYTES = 24;
 
 function buildImportedAccount(record, importId, plans, ruleContext) {
   const { row, isDistinct, owedMinor, terms, ...fields } = record;
@@ -20,7 +18,7 @@ function buildImportedAccount(record, importId, plans, ruleContext) {
   const memberships = terms.map(({ planIndex, ...term }) => ({
     ...term,
     plan: plans[planIndex],
-    qrToken: randomBytes(QR_TOKEN_BYTES).toString('base64url'),
+    qrToken: createQrToken(),
   }));
   const account = createImportedAccount(
     { importId, details, memberships, balanceMinor: owedMinor },

@@ -29,7 +29,12 @@ export async function signInWithPhoneCode(backend, { phone, code }) {
 }
 
 export async function deleteAccount(backend) {
-  await backend.callEndpoint('deleteAccount');
+  try {
+    await backend.callEndpoint('deleteAccount');
+  } catch (error) {
+    // An earlier attempt succeeded but its reply was lost. The device must still be cleared.
+    if (error.reason !== 'account_deleted') throw error;
+  }
   await backend.auth.signOut();
 }
 

@@ -100,21 +100,51 @@ test('deletion needs a recent sign-in', async () => {
 test('the job finishes an interrupted clean-up', async (t) => {
   const { callAsMember, pattern } = await createActiveMember();
   t.mock.method(server.db, 'runTransaction', () => Promise.reject(new Error('UNAVAILABLE')), { times: 1 });
-  await assert.rejects(callAsMember('deleteAccount'), /UNAVAILABLE/);
+  await callAsMember('deleteAccount');
+  assert.notDeepEqual(await listMatchingPaths(pattern), []);
   await server.runJob('finishAccountDeletions');
   assert.deepEqual(await listMatchingPaths(pattern), []);
 });
 
-test('a record that owes money is only unlinked', async () => {
-  const { uid, transactionId } = await buyPlan(gym);
+test('a clean-up that keeps failing does not block the next one', async (t) => {
+  const users = [await server.createUser(), await server.createUser()];
+  for (const { uid } of users) await server.db.doc(`deletedUsers/${uid}`).set({ isComplete: false });
+  t.mock.method(server.auth, 'deleteUser', () => Promise.reject(new Error('UNAVAILABLE')), { times: 1 });
+  await server.runJob('finishAccountDeletions');
+  assert.equal((await server.list('deletedUsers', { isComplete: false })).length, 1);
+});
+
+async function createDebtor(creditorGym) {
+  const { uid, transactionId } = await buyPlan(creditorGym);
   const { customerId } = await server.read('transactions', transactionId);
-  await gym.call('sellMembership', {
+  const qrToken = randomUUID();
+  await creditorGym.call('sellMembership', {
     customerId,
-    planId: gym.planId,
-    qrToken: randomUUID(),
+    planId: creditorGym.planId,
+    qrToken,
     method: 'cash',
     paidMinor: 0,
   });
+  return { uid, customerId, qrToken };
+}
+
+test("a deleted debtor's pass no longer scans", async () => {
+  const { uid, qrToken } = await createDebtor(gym);
+  await server.call('deleteAccount', {}, uid);
+  await assert.rejects(gym.call('checkIn', { qrToken }), { reason: 'pass_not_recognised' });
+});
+
+test('a record that owes money to a closed gym is erased', async () => {
+  const closingGym = await createOnlineGym();
+  const { uid, customerId } = await createDebtor(closingGym);
+  await closingGym.call('unpublishGym');
+  await closingGym.call('deleteAccount');
+  await server.call('deleteAccount', {}, uid);
+  assert.equal((await server.read('customers', customerId)).name, '');
+});
+
+test('a record that owes money is only unlinked', async () => {
+  const { uid, customerId } = await createDebtor(gym);
   await server.call('deleteAccount', {}, uid);
   const { name, userId, owedMinor } = await server.read('customers', customerId);
   assert.deepEqual({ name, userId, owedMinor }, { name: 'Camila Reyes', userId: null, owedMinor: 4900 });
@@ -139,4 +169,10 @@ test("the data download holds the member's records, without pass tokens or the o
   const data = await callAsMember('exportMyData');
   assert.deepEqual([data.memberships.length, data.transactions.length, data.messages.length], [1, 1, 2]);
   assert.doesNotMatch(JSON.stringify(data), /qrToken|prefers mornings/);
+});
+
+test('a user deleted directly in Auth is refused with a reason before the clean-up runs', async () => {
+  const { uid } = await server.createUser();
+  await server.auth.deleteUser(uid);
+  await assert.rejects(server.call('syncProfile', {}, uid), { reason: 'account_deleted' });
 });

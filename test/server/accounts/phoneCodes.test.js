@@ -129,3 +129,11 @@ test("another account's phone cannot be linked", async () => {
     reason: 'phone_in_use',
   });
 });
+
+test("refused resends do not use up the number's daily limit", async () => {
+  const { phone } = await requestCode();
+  for (let count = 0; count < 10; count += 1)
+    await assert.rejects(requestCode(phone), { reason: 'rate_limited' });
+  server.clock.advance(MINUTE_MS);
+  await assert.doesNotReject(requestCode(phone));
+});
