@@ -5,10 +5,11 @@ import { createPreview, getThreadId, getThreadPath, OTHER_ROLE } from '../domain
 // Push announces every message; email and SMS announce at most one per thread in this window.
 const FALLBACK_WINDOW_MS = 30 * MINUTE_MS;
 
-/** Announces a message that `role` sent to the thread's other side. */
-export function notifyRecipient(context, gym, thread, { messageId, role, text }) {
+/** Announces `message` to the thread's other side. A repeated call sends nothing more. */
+export function notifyRecipient(context, gym, thread, message) {
+  const { id: messageId, senderRole: role, text, sentAt } = message;
   const isFromMember = role === 'member';
-  const windowIndex = Math.floor(context.now / FALLBACK_WINDOW_MS);
+  const windowIndex = Math.floor(sentAt / FALLBACK_WINDOW_MS);
   return sendNotice(context, {
     userId: isFromMember ? gym.ownerId : thread.memberId,
     topic: 'messages',

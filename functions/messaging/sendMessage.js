@@ -42,12 +42,21 @@ async function buildNewThread(context, gym, input, transaction) {
   };
 }
 
+/** Returns the fields of the stored or new thread, or refuses if `input.role` cannot send in it. */
+async function resolveOpenThread(context, gym, input, threadSnapshot, transaction) {
+  assertReason(gym?.ownerId && gym.status !== 'suspended', 'thread_closed');
+  const thread = threadSnapshot.data() ?? (await buildNewThread(context, gym, input, transaction));
+  const refusal = findSendRefusal(thread, input.role);
+  assertReason(!refusal, refusal);
+  return { ...thread, ...getThreadGymFields(gym) };
+}
+
 function writeMessage(context, messageReference, thread, { role, text, photo }, transaction) {
   const recipientRole = OTHER_ROLE[role];
   const sequence = thread.messageCount + 1;
   // A retried transaction keeps its start time, which may precede that of the previous message.
   const sentAt = Math.max(context.now, thread.lastMessageAt ?? 0);
-  transaction.create(messageReference, {
+  const message = {
     threadId: getThreadId(thread),
     gymId: thread.gymId,
     memberId: thread.memberId,
@@ -58,7 +67,8 @@ function writeMessage(context, messageReference, thread, { role, text, photo }, 
     photo,
     sentAt,
     status: 'sent',
-  });
+  };
+  transaction.create(messageReference, message);
   transaction.set(getThreadReference(context, thread), {
     ...thread,
     messageCount: sequence,
@@ -70,7 +80,15 @@ function writeMessage(context, messageReference, thread, { role, text, photo }, 
   });
   incrementInboxCount(context, thread, recipientRole, 1, transaction);
   if (photo) attachPhoto(context, photo.id, transaction);
-  return sequence;
+  return message;
+}
+
+/** Returns the stored photo of a new message, or null. A refused or repeated request stores none. */
+async function storeMessagePhoto(context, gym, input, messageReference) {
+  const { gymId, memberId, imageBase64 } = input;
+  if (!imageBase64 || (await readDocument(messageReference))) return null;
+  await resolveOpenThread(context, gym, input, await getThreadReference(context, input).get());
+  return storePhoto(context, imageBase64, { gymId, readerIds: [memberId] });
 }
 
 export const sendMessage = {
@@ -80,34 +98,34 @@ export const sendMessage = {
   options: PHOTO_UPLOAD_OPTIONS,
   async handle(context, input) {
     const { db, caller } = context;
-    const { gymId, memberId, role, text, imageBase64 } = input;
+    const { role, text } = input;
     const gym = await authorizeParticipant(context, input);
     // The id is derived from requestId, so a repeat finds the first message however late it arrives.
     const messageId = getMessageId(caller.uid, input.requestId);
     const messageReference = db.collection('messages').doc(messageId);
-    const photo = imageBase64
-      ? await storePhoto(context, imageBase64, { gymId, readerIds: [memberId] })
-      : null;
+    const photo = await storeMessagePhoto(context, gym, input, messageReference);
 
-    const { sequence, updatedThread } = await db.runTransaction(async (transaction) => {
+    const { message, thread } = await db.runTransaction(async (transaction) => {
       const [messageSnapshot, threadSnapshot] = await transaction.getAll(
         messageReference,
         getThreadReference(context, input),
       );
-      if (messageSnapshot.exists) return { sequence: messageSnapshot.get('sequence'), updatedThread: null };
-
-      assertReason(gym?.ownerId && gym.status !== 'suspended', 'thread_closed');
-      const threadFields = threadSnapshot.data() ?? (await buildNewThread(context, gym, input, transaction));
-      const thread = { ...threadFields, ...getThreadGymFields(gym) };
-      const refusal = findSendRefusal(thread, role);
-      assertReason(!refusal, refusal);
+      if (messageSnapshot.exists) {
+        assertReason(messageSnapshot.get('threadId') === threadSnapshot.id, 'invalid_input', {
+          field: 'requestId',
+        });
+        return { message: messageSnapshot.data(), thread: threadSnapshot.data() };
+      }
+      const openThread = await resolveOpenThread(context, gym, input, threadSnapshot, transaction);
       return {
-        sequence: writeMessage(context, messageReference, thread, { role, text, photo }, transaction),
-        updatedThread: thread,
+        message: writeMessage(context, messageReference, openThread, { role, text, photo }, transaction),
+        thread: openThread,
       };
     });
 
-    if (updatedThread) await notifyRecipient(context, gym, updatedThread, { messageId, role, text });
-    return { messageId, sequence };
+    // A repeat notifies too, because the first attempt may have ended right after its commit.
+    if (gym.ownerId && !findSendRefusal(thread, role))
+      await notifyRecipient(context, gym, thread, { ...message, id: messageId });
+    return { messageId, sequence: message.sequence };
   },
 };

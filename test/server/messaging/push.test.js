@@ -84,3 +84,19 @@ describePushContract({
   revokedToken: REVOKED_TOKEN,
   listReceived: async () => server.outbox.list('push').map(({ payload }) => payload),
 });
+
+test('a message whose commit reply was lost raises its push when it is sent again', async (t) => {
+  await attachToken(gym.owner);
+  const thread = await createThreadFixture(server, gym);
+  const runTransaction = server.db.runTransaction.bind(server.db);
+  const loseReply = (applyChanges) =>
+    runTransaction(applyChanges).then(() => Promise.reject(new Error('UNAVAILABLE')));
+  t.mock.method(server.db, 'runTransaction', loseReply, { times: 1 });
+  await assert.rejects(thread.sendAs('member', 'Hello', { requestId: 'retried' }), /UNAVAILABLE/);
+  await thread.sendAs('member', 'Hello', { requestId: 'retried' });
+
+  assert.deepEqual(
+    server.outbox.list('push').map(({ payload }) => payload.body),
+    ['Hello'],
+  );
+});
