@@ -4,7 +4,13 @@ import { sortByIds } from '../domain/listings/ordering.js';
 import { imageBase64Schema, MAX_CAPTION_LENGTH, MAX_GYM_PHOTOS } from '../domain/photos/photoLimits.js';
 import { assertReason } from '../domain/ReasonError.js';
 import { gymInputSchema, gymRequestSchema, idSchema } from '../domain/schemas.js';
-import { attachPhoto, deletePhoto, PHOTO_UPLOAD_OPTIONS, storePhoto } from '../photos/photoStore.js';
+import {
+  attachPhoto,
+  deletePhoto,
+  PHOTO_UPLOAD_OPTIONS,
+  readAttachedPhoto,
+  storePhoto,
+} from '../photos/photoStore.js';
 import { runOnce } from '../runtime/runOnce.js';
 import { lockGym, runGymTransaction, syncThreadCopies, updateGym } from './gymDocuments.js';
 import { buildPhotoFields } from './photoFields.js';
@@ -13,6 +19,12 @@ const captionSchema = createOptionalTextSchema(MAX_CAPTION_LENGTH);
 
 function savePhotos(context, photos, transaction) {
   updateGym(context, context.gym.id, buildPhotoFields(context, photos), transaction);
+}
+
+/** A deleted photo's id is accepted, because a repeated request or another device may have removed it. */
+async function assertNoForeignPhotos(context, { photos }, photoIds) {
+  const unlistedIds = photoIds.filter((photoId) => !photos.some(({ id }) => id === photoId));
+  for (const photoId of unlistedIds) assertReason(!(await readAttachedPhoto(context, photoId)), 'not_found');
 }
 
 export const uploadGymPhoto = {
@@ -39,7 +51,8 @@ export const reorderGymPhotos = {
   access: 'owner',
   schema: gymInputSchema.extend({ photoIds: z.array(idSchema).max(MAX_GYM_PHOTOS) }),
   handle: (context, { photoIds }) =>
-    runGymTransaction(context, (transaction, gym) => {
+    runGymTransaction(context, async (transaction, gym) => {
+      await assertNoForeignPhotos(context, gym, photoIds);
       savePhotos(context, sortByIds(gym.photos, photoIds), transaction);
     }),
 };
@@ -59,7 +72,8 @@ export const removeGymPhoto = {
   access: 'owner',
   schema: gymInputSchema.extend({ photoId: idSchema }),
   handle: (context, { photoId }) =>
-    runGymTransaction(context, (transaction, gym) => {
+    runGymTransaction(context, async (transaction, gym) => {
+      await assertNoForeignPhotos(context, gym, [photoId]);
       const remainingPhotos = gym.photos.filter((photo) => photo.id !== photoId);
       if (remainingPhotos.length === gym.photos.length) return;
       assertReason(gym.status !== 'published' || remainingPhotos.length > 0, 'last_photo');

@@ -80,6 +80,9 @@ export const reorderPlans = {
   handle: (context, { planIds }) =>
     runGymTransaction(context, async (transaction, gym) => {
       const activePlans = await readActivePlans(context, gym.id, transaction);
+      // Another device may have archived one of `planIds`; only another gym's plan is refused.
+      const inactiveIds = planIds.filter((planId) => !activePlans.some(({ id }) => id === planId));
+      await Promise.all(inactiveIds.map((planId) => readGymDocument(context, 'plans', planId)));
       const changedPlans = sortByIds(activePlans, planIds).map((plan, sortOrder) => ({ ...plan, sortOrder }));
       commitPlans(context, { gym, activePlans, changedPlans }, transaction);
     }),

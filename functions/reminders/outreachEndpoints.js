@@ -48,6 +48,7 @@ export const previewOutreach = {
     date: dateSchema.nullish(),
   }),
   async handle(context, { audience, channel, date }) {
+    if (audience.planId) await readGymDocument(context, 'plans', audience.planId);
     const sendDate = date ?? getLocalDate(context.now, context.gym.timeZone);
     const [{ count, isTooLarge, readCustomers }, remainingOutreachCount] = await Promise.all([
       findAudience(context, audience, sendDate),

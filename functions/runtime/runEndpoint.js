@@ -8,9 +8,17 @@ import { isDeletedUser } from './isDeletedUser.js';
 
 const DEFAULT_RATE_LIMIT = { maxCount: 300, windowMinutes: 1 };
 
+/** A length limit can cut an emoji in half, and Firestore rejects the lone surrogate as invalid UTF-8. */
+function replaceLoneSurrogates(value) {
+  if (typeof value === 'string') return value.toWellFormed();
+  if (Array.isArray(value)) return value.map(replaceLoneSurrogates);
+  if (value === null || typeof value !== 'object') return value;
+  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, replaceLoneSurrogates(item)]));
+}
+
 function parseInput(schema, data) {
   const result = schema.safeParse(data ?? {});
-  if (result.success) return result.data;
+  if (result.success) return replaceLoneSurrogates(result.data);
   const { reason, details } = describeIssue(result.error.issues[0]);
   throw new ReasonError(reason, details);
 }

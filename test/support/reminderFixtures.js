@@ -7,14 +7,18 @@ import { storeImportedCustomers } from './storeImportedCustomers.js';
 
 export const DEFAULT_TEMPLATE = 'Hi {name}, your {plan} plan ends on {endDate}.';
 
-const DEFAULT_RULE = {
+export const DEFAULT_RULE = {
   trigger: 'before_end',
   offsetDays: 7,
   channel: 'email',
   template: DEFAULT_TEMPLATE,
   enabled: true,
 };
-const DEFAULT_OUTREACH = { audience: { type: 'active' }, channel: 'email', template: DEFAULT_TEMPLATE };
+export const DEFAULT_OUTREACH = {
+  audience: { type: 'active' },
+  channel: 'email',
+  template: DEFAULT_TEMPLATE,
+};
 
 /** `server.createGym()` with builders for customers, rules and outreaches. */
 export async function createReminderGym(server, options) {

@@ -68,15 +68,21 @@ export const EXPORT_COLUMNS = {
 
 export const EXPORT_KINDS = Object.keys(EXPORT_COLUMNS);
 
-export const exportPageSchema = gymInputSchema.extend({
-  kind: z.enum(EXPORT_KINDS),
-  filter: z.enum(CUSTOMER_FILTERS).default('all'),
-  tag: tagSchema.nullable().default(null),
-  cursor: z
-    .tuple([z.union([z.string().max(1500), z.number()]), idSchema])
-    .nullable()
-    .default(null),
-});
+export const exportPageSchema = gymInputSchema
+  .extend({
+    kind: z.enum(EXPORT_KINDS),
+    filter: z.enum(CUSTOMER_FILTERS).default('all'),
+    tag: tagSchema.nullable().default(null),
+    cursor: z
+      .tuple([z.union([z.string().max(1500), z.number()]), idSchema])
+      .nullable()
+      .default(null),
+  })
+  // Customers are sorted by name, and every other kind by an instant.
+  .refine(
+    ({ kind, cursor }) => !cursor || typeof cursor[0] === (kind === 'customers' ? 'string' : 'number'),
+    { path: ['cursor'] },
+  );
 
 /** Returns the first day of the unbroken cover that ends with `lastTerm`, so a queued renewal loses no day. */
 function getCoverStartDate(terms, lastTerm, today) {

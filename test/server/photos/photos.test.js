@@ -86,7 +86,7 @@ describe('listing photos', () => {
   test("an owner cannot remove another gym's photo", async () => {
     const [photo] = await readPhotos(await server.createGym());
     const otherGym = await server.createGym();
-    await otherGym.call('removeGymPhoto', { photoId: photo.id });
+    await assert.rejects(otherGym.call('removeGymPhoto', { photoId: photo.id }), { reason: 'not_found' });
     assert.equal((await fetch(photo.url)).status, 200);
   });
 
