@@ -35,15 +35,27 @@ const OWNER_COLLECTIONS = [
 ];
 
 const SERVER_COLLECTIONS = [
+  'claimCodes',
+  'closureRuns',
+  'customerTags',
   'deletedUsers',
+  'gymTransfers',
+  'importChunks',
   'onlinePayments',
+  'optOuts',
+  'outreachCounters',
   'paymentEvents',
   'payoutAccounts',
+  'pendingErasures',
+  'phoneCodes',
   'photoFiles',
   'photos',
   'providerRefunds',
   'rateLimits',
+  'receiptCounters',
+  'reports',
   'requests',
+  'smsBudgets',
 ];
 
 function buildReadRow(path, data, readers) {
