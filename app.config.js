@@ -6,6 +6,28 @@ const LANGUAGE_CODES = ['en', 'es', 'de', 'hi', 'ar'];
 const BACKGROUND_COLOR = '#000000';
 const ACCENT_COLOR = '#7C3AED';
 const PERMISSION_TEXTS = englishLocale.ios;
+// The routes that are shared or sent by email. The host's other pages stay in the browser.
+const APP_LINK_PATHS = ['claim', 'customers', 'gyms', 'pass', 'threads', 'transactions', 'transfers'];
+
+/** Returns the `ios` and `android` settings that open the links of an https `appUrl` in the app. */
+function createAppLinks(appUrl) {
+  if (!appUrl?.startsWith('https://')) return {};
+  const { hostname, pathname } = new URL(appUrl);
+  const basePath = pathname.replace(/\/$/, '');
+  const data = APP_LINK_PATHS.map((path) => ({
+    scheme: 'https',
+    host: hostname,
+    pathPrefix: `${basePath}/${path}/`,
+  }));
+  return {
+    ios: { associatedDomains: [`applinks:${hostname}`] },
+    android: {
+      intentFilters: [{ action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data }],
+    },
+  };
+}
+
+const appLinks = createAppLinks(process.env.EXPO_PUBLIC_APP_URL);
 
 export default {
   name: 'Gymnook',
@@ -14,13 +36,22 @@ export default {
   version: '1.0.0',
   scheme: 'gymnook',
   icon: './assets/icon.png',
+  // A phone in landscape has no room for a form above the keyboard. iPads and Android 16 tablets still rotate.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND_COLOR,
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    ...appLinks.ios,
+  },
   android: {
     package: APP_ID,
     // A backup would copy the signed-in account's stored data off the device.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    ...appLinks.android,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       backgroundColor: ACCENT_COLOR,
@@ -60,7 +91,10 @@ export default {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' },
+    ],
     [
       'react-native-maps',
       {

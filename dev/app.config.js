@@ -8,6 +8,10 @@ export default {
   ...config,
   name: `${config.name} Dev`,
   scheme: `${config.scheme}-dev`,
-  ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
-  android: { ...config.android, package: `${config.android.package}.dev` },
+  ios: {
+    ...config.ios,
+    bundleIdentifier: `${config.ios.bundleIdentifier}.dev`,
+    associatedDomains: undefined,
+  },
+  android: { ...config.android, package: `${config.android.package}.dev`, intentFilters: undefined },
 };
