@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { getOwnerGymQuery, getProfileQuery } from '../services/backend/accounts';
 import { clearAccountStorage } from '../services/device/accountStorage';
+import { clearCachedFiles } from '../services/device/files';
 import { useServices } from '../services/ServicesContext';
 import { usePreferences } from '../stores/preferences';
 import { clearAccountQueries, clearGymQueries } from '../stores/queryCache';
@@ -17,9 +18,11 @@ function useAuthSync(onSignedOut) {
         useSession.getState().setUser(userId);
         if (!previousUserId) return;
         onSignedOut();
-        Promise.all([clearAccountQueries(previousUserId), clearAccountStorage(previousUserId)]).catch(
-          console.error,
-        );
+        Promise.all([
+          clearAccountQueries(previousUserId),
+          clearAccountStorage(previousUserId),
+          clearCachedFiles(),
+        ]).catch(console.error);
       }),
     [backend, onSignedOut],
   );

@@ -1,9 +1,12 @@
 // Printing and sharing a document on a phone.
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { prepareExportFile } from './fileCache';
 
 // iOS rejects with this code when the user closes the print dialog.
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+const UNSAFE_FILE_NAME_CHARACTER = /[^\p{L}\p{M}\p{N} -]/gu;
 
 export async function printHtml(html) {
   try {
@@ -13,8 +16,10 @@ export async function printHtml(html) {
   }
 }
 
-/** Offers `html` as a PDF in the share sheet. */
+/** Offers `html` in the share sheet, as a PDF named after `title`. */
 export async function shareHtml({ html, title }) {
   const { uri } = await printToFileAsync({ html });
-  await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
+  const file = prepareExportFile(`${title.replace(UNSAFE_FILE_NAME_CHARACTER, '')}.pdf`);
+  await new File(uri).move(file);
+  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
 }
