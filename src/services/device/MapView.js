@@ -10,6 +10,7 @@
  * - `onCameraChange(camera, { isGesture })`, when the map comes to rest, and `onPress(position)`.
  */
 import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import GoogleMap, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { getZoomForSpan } from '../../utils/mapProjection';
 
@@ -56,7 +57,8 @@ function ContentMarker({ marker }) {
       onPress={marker.onPress}
       stopPropagation
     >
-      {marker.content}
+      {/* The bitmap takes the size of the first native child, so that view must not be flattened. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }
