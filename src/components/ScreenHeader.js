@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TARGET, SPACING } from '../constants/theme';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useGoBack } from '../hooks/useGoBack';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -16,6 +17,7 @@ export default function ScreenHeader({ title, headerStart, actions, hasBack, onB
   const isBackVisible = hasBack ?? (isStackScreen || Boolean(onBack));
   // The start slot is as wide as the actions, which keeps the title centred.
   const [actionsWidth, setActionsWidth] = useState(MIN_TARGET);
+  useAndroidBack(onBack);
 
   return (
     <Row style={styles.header}>

@@ -1,6 +1,6 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useAndroidBack } from './useAndroidBack';
 
 /** Returns `[isFullScreen, setIsFullScreen]` for a tab. Full screen hides the tab bar; Android's back ends it. */
 export function useFullScreenMode() {
@@ -11,16 +11,7 @@ export function useFullScreenMode() {
     navigation.setOptions({ tabBarStyle: { display: isFullScreen ? 'none' : 'flex' } });
   }, [navigation, isFullScreen]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isFullScreen || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIsFullScreen(false);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isFullScreen]),
-  );
+  useAndroidBack(isFullScreen ? () => setIsFullScreen(false) : null);
 
   return [isFullScreen, setIsFullScreen];
 }

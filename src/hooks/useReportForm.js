@@ -19,13 +19,14 @@ export function useReportForm(type, subject, onSent) {
     showToast(t('messaging.report.sent'));
   });
 
-  const { dirtyFields, errors } = form.formState;
+  const { dirtyFields, errors, isSubmitting } = form.formState;
   return {
     type,
     control: form.control,
     hasNote: Boolean(dirtyFields.note),
     errorMessage: errors.reason?.message ?? errorMessage,
     isBusy,
+    isSubmitting,
     submit,
   };
 }

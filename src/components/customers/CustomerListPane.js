@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, PagedList, Screen } from '..';
 import { EXPIRING_WITHIN_DAYS } from '../../../functions/domain/memberships/standing';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useCustomerSearch } from '../../hooks/useCustomerSearch';
 import { useCustomerSelection } from '../../hooks/useCustomerSelection';
 import { useLiveList } from '../../hooks/useLiveQuery';
@@ -32,6 +33,7 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
   const searchResults = useCustomerSearch(searchText);
   const list = isSearching ? searchResults : filteredList;
   const selectedCount = selection.customers.length;
+  useAndroidBack(selection.isActive ? selection.endSelection : null);
 
   function changeFilter(choice) {
     setSearchText('');

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, IconButton, Notice, ProgressBar, Row, Screen, Text } from '..';
 import { WIZARD_STEPS } from '../../../functions/domain/listings/wizardSteps';
 import { SPACING } from '../../constants/theme';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 
 /** `onMove(offset)` goes back (-1), closes the wizard (0) or goes forward (1). */
 export default function WizardFrame({ step, isBusy, errorMessage, onMove, scrollRef, children }) {
@@ -11,6 +12,7 @@ export default function WizardFrame({ step, isBusy, errorMessage, onMove, scroll
   const position = WIZARD_STEPS.indexOf(step) + 1;
   const total = WIZARD_STEPS.length;
   const progressText = t('listings.wizard.progress', { position, total });
+  useAndroidBack(position > 1 ? () => !isBusy && onMove(-1) : null);
 
   const footer = (
     <>
