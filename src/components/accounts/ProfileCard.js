@@ -2,12 +2,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionSheet, Avatar, Card, Column, Icon, Notice, Row, Text, Touchable } from '..';
+import { ActionSheet, Avatar, Card, Column, Icon, Row, Text, Touchable } from '..';
 import { RADII } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useStyles } from '../../hooks/useTheme';
+import PhotoErrorNotice from '../photos/PhotoErrorNotice';
 import PrivatePhoto from '../photos/PrivatePhoto';
 
 const PHOTO_EDGE = 512;
@@ -64,7 +65,7 @@ export default function ProfileCard({ profile }) {
           </Text>
         </Column>
       </Row>
-      <Notice message={picker.errorMessage ?? upload.errorMessage} />
+      <PhotoErrorNotice error={picker.error ?? upload.error} />
       <ActionSheet
         isVisible={isMenuOpen}
         title={t('accounts.profile.changePhoto')}

@@ -2,11 +2,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Column, Icon, ListRow, Notice, RowGroup, Sheet, Touchable } from '..';
+import { Column, Icon, ListRow, RowGroup, Sheet, Touchable } from '..';
 import { RADII, SPACING } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { usePalette, useStyles } from '../../hooks/useTheme';
+import PhotoErrorNotice from '../photos/PhotoErrorNotice';
 import CustomerAvatar from './CustomerAvatar';
 
 const MAX_PHOTO_EDGE = 640;
@@ -65,7 +66,7 @@ export default function CustomerPhotoButton({ customer }) {
             />
           )}
         </Column>
-        <Notice message={picker.errorMessage ?? action.errorMessage} />
+        <PhotoErrorNotice error={picker.error ?? action.error} />
         <RowGroup>
           {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
             <ListRow

@@ -3,13 +3,13 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { ActionSheet, IconButton, Notice, Row, Text, TextField } from '..';
+import { ActionSheet, IconButton, Row, Text, TextField } from '..';
 import { MAX_MESSAGE_LENGTH } from '../../../functions/domain/messaging/threads';
 import { RADII, SPACING } from '../../constants/theme';
 import { useComposer } from '../../hooks/useComposer';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useIsWide';
-import { translateError } from '../../i18n/translateError';
+import PhotoErrorNotice from '../photos/PhotoErrorNotice';
 
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 200;
 const IS_BROWSER = Platform.OS === 'web';
@@ -31,7 +31,7 @@ export default function Composer({ threadKey, recipientName, suggestedText }) {
 
   return (
     <>
-      <Notice message={translateError(t, composer.error)} />
+      <PhotoErrorNotice error={composer.error} />
       {composer.photo && (
         <View style={styles.attachment}>
           <Image

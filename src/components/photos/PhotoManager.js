@@ -1,7 +1,6 @@
 // Adds, orders and edits the listing's photos. Each change is saved at once.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Button, DirectionView, Notice, Row, RowGroup, Text } from '..';
 import { MAX_GYM_PHOTOS } from '../../../functions/domain/photos/photoLimits';
@@ -11,8 +10,8 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { useReordering } from '../../hooks/useReordering';
-import { translateError } from '../../i18n/translateError';
 import AddPhotosCard from './AddPhotosCard';
+import PhotoErrorNotice from './PhotoErrorNotice';
 import PhotoSheet from './PhotoSheet';
 import PhotoTile from './PhotoTile';
 import UploadRow from './UploadRow';
@@ -29,7 +28,6 @@ export default function PhotoManager({ scrollRef }) {
   const photos = reordering.items;
   const editedPhoto = photos.find((photo) => photo.id === editedPhotoId);
   const isEmpty = photos.length + uploads.length === 0;
-  const settingsAction = { label: t('photos.enableCamera'), onPress: () => Linking.openSettings() };
 
   function editPhoto(photo) {
     clearError();
@@ -57,10 +55,7 @@ export default function PhotoManager({ scrollRef }) {
           onPress={() => addPhotos('camera')}
         />
       </Row>
-      <Notice
-        message={translateError(t, error)}
-        action={error?.reason === 'photo_camera_denied' && settingsAction}
-      />
+      <PhotoErrorNotice error={error} />
       {!editedPhoto && <Notice message={reordering.errorMessage} />}
       <RowGroup>
         {uploads.map((upload) => (
