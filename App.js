@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DirectionView, FeedbackHost } from './src/components';
 import CrashBoundary from './src/components/CrashBoundary';
 import { useStartup } from './src/hooks/useStartup';
+import { useSystemAppearance } from './src/hooks/useSystemAppearance';
 import { usePalette, useStyles } from './src/hooks/useTheme';
 import RootNavigator from './src/navigation/RootNavigator';
 import { ServicesContext } from './src/services/ServicesContext';
@@ -16,6 +17,7 @@ export default function App({ services }) {
   const isReady = useStartup();
   const palette = usePalette();
   const styles = useStyles(createStyles);
+  useSystemAppearance();
   if (!isReady) return null;
 
   return (

@@ -3,8 +3,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/theme';
+import { useIsWide } from '../hooks/useIsWide';
 import { usePalette } from '../hooks/useTheme';
 import Column from './Column';
+import LightStatusBar from './LightStatusBar';
 import Row from './Row';
 import Text from './Text';
 
@@ -12,6 +14,7 @@ const PADDING = 20;
 
 export default function Banner({ eyebrow, title, actions, style, children }) {
   const palette = usePalette();
+  const isWide = useIsWide();
   const insets = useSafeAreaInsets();
 
   return (
@@ -21,6 +24,7 @@ export default function Banner({ eyebrow, title, actions, style, children }) {
       end={{ x: 1, y: 1 }}
       style={[styles.banner, { paddingTop: insets.top + PADDING }, style]}
     >
+      {!isWide && <LightStatusBar />}
       <Row>
         <Column gap={0} isFlexible>
           {Boolean(eyebrow) && <Text tone="onMedia">{eyebrow}</Text>}

@@ -1,6 +1,7 @@
 // The dialog behind askConfirmation(). The buttons are stacked so that long translations fit.
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, Keyboard, Platform, ScrollView, View } from 'react-native';
 import { RADII, SPACING } from '../constants/theme';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
 import { useStyles } from '../hooks/useTheme';
@@ -13,6 +14,11 @@ export default function ConfirmDialog({ title, message, confirmLabel, cancelLabe
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const entryStyle = useEntryAnimation(SPACING.md);
+
+  // On iOS the keyboard of a sheet would stay open and cover the buttons.
+  useEffect(() => {
+    if (Platform.OS === 'ios') Keyboard.dismiss();
+  }, []);
 
   return (
     <ModalWindow label={title} onRequestClose={() => answerConfirmation(false)}>

@@ -59,8 +59,15 @@ export default function DateTimeField({
     onChange(dayjs(date).format(valueFormat));
   }
 
+  // iOS shows the nearest allowed date without reporting it, so Done would commit one out of range.
+  function clampDate(date) {
+    const { minimumDate = date, maximumDate = date } = pickerProps;
+    if (date < minimumDate) return minimumDate;
+    return date > maximumDate ? maximumDate : date;
+  }
+
   function openPicker() {
-    const initialDate = value ? parseValue(value) : new Date(now);
+    const initialDate = clampDate(value ? parseValue(value) : new Date(now));
     if (Platform.OS === 'ios') setIosDraft(initialDate);
     else
       DateTimePickerAndroid.open({

@@ -2,13 +2,28 @@
 import { useEffect, useState } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useIsInOverlay } from '../stores/overlays';
 import { runAfterModalDismissal } from '../utils/runAfterModalDismissal';
 import DirectionView from './DirectionView';
 
 export default function ModalWindow({ label, isCovered = false, onRequestClose, children }) {
+  const isNested = useIsInOverlay();
   const [isPresented, setIsPresented] = useState(false);
   useEffect(() => runAfterModalDismissal(() => setIsPresented(true)), []);
   if (!isPresented) return null;
+
+  // A modal is a separate native root, which inherits neither gesture handling nor direction.
+  const content = (
+    <GestureHandlerRootView style={styles.fill}>
+      <DirectionView onAccessibilityEscape={onRequestClose} style={styles.fill}>
+        {children}
+      </DirectionView>
+    </GestureHandlerRootView>
+  );
+
+  // When nested iOS modals close together, only the inner one is dismissed and the outer one blocks the app.
+  if (Platform.OS === 'ios' && isNested) return <FullWindowOverlay>{content}</FullWindowOverlay>;
 
   return (
     <Modal
@@ -20,12 +35,7 @@ export default function ModalWindow({ label, isCovered = false, onRequestClose, 
       aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onRequestClose}
     >
-      {/* A modal is a separate native root, which inherits neither gesture handling nor direction. */}
-      <GestureHandlerRootView style={styles.fill}>
-        <DirectionView onAccessibilityEscape={onRequestClose} style={styles.fill}>
-          {children}
-        </DirectionView>
-      </GestureHandlerRootView>
+      {content}
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 // An inline error, warning or note. It renders nothing without a `message`; `isPlain` omits the box.
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { RADII, SPACING, TONE_ICONS } from '../constants/theme';
 import { usePalette } from '../hooks/useTheme';
 import Column from './Column';
@@ -10,6 +11,13 @@ import TextLink from './TextLink';
 
 export default function Notice({ message, title, tone = 'danger', icon, action, isPlain = false, style }) {
   const palette = usePalette();
+
+  // VoiceOver ignores aria-live.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && message && tone === 'danger')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
   if (!message) return null;
 
   return (

@@ -1,11 +1,12 @@
 // The frame of every page: safe area, header, offline strip, keyboard handling, entry motion and footer.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
 import { Animated, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTHS, SPACING } from '../constants/theme';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useIsWide } from '../hooks/useIsWide';
 import { useStyles } from '../hooks/useTheme';
 import OfflineBanner from './OfflineBanner';
@@ -29,6 +30,8 @@ export default function Screen({
   const entryStyle = useEntryAnimation(SPACING.gap);
   const isWide = useIsWide();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isWide;
+  const ownScrollRef = useRef(null);
+  const inputScrollProps = useFocusedInputScroll(scrollRef ?? ownScrollRef);
 
   const insetStyle = {
     paddingTop: isEdgeToEdge ? 0 : insets.top,
@@ -48,11 +51,12 @@ export default function Screen({
         <Animated.View style={[styles.fill, entryStyle]}>
           {isScrollable ? (
             <KeyboardAwareScrollView
-              ref={scrollRef}
+              ref={scrollRef ?? ownScrollRef}
               enabled={!footer}
               bottomOffset={SPACING.xxl}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.grow}
+              {...(footer && inputScrollProps)}
             >
               <View style={[styles.grow, contentStyle]}>{children}</View>
             </KeyboardAwareScrollView>

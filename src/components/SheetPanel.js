@@ -1,11 +1,12 @@
 // The visible part of a Sheet: scrim, title bar, body and pinned footer, kept above the keyboard.
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/theme';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useIsWide } from '../hooks/useIsWide';
 import { useStyles } from '../hooks/useTheme';
 import Column from './Column';
@@ -35,9 +36,18 @@ export default function SheetPanel({
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const isOverflowing = contentHeight > viewportHeight + SPACING.md;
   const shapeStyle = isWide ? styles.dialog : { paddingBottom: insets.bottom };
+  const scrollRef = useRef(null);
+  const inputScrollProps = useFocusedInputScroll(scrollRef);
+  // The keyboard may cover the padding that clears the home indicator.
+  const keyboardOffset = isWide ? 0 : -insets.bottom;
+
+  function handleViewportLayout(event) {
+    setViewportHeight(event.nativeEvent.layout.height);
+    inputScrollProps.onLayout(event);
+  }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.scrim}>
       <View style={[styles.frame, isWide && styles.centered, { paddingTop: insets.top + SPACING.lg }]}>
         <Animated.View style={[styles.panel, shapeStyle, isTall && styles.tall, entryStyle]}>
           <Row gap="gap" style={styles.header}>
@@ -56,8 +66,10 @@ export default function SheetPanel({
           </Row>
           {isScrollable ? (
             <ScrollView
+              ref={scrollRef}
+              {...inputScrollProps}
               alwaysBounceVertical={false}
-              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+              onLayout={handleViewportLayout}
               onContentSizeChange={(_width, height) => setContentHeight(height)}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, style]}

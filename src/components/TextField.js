@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { useAutoFocus } from '../hooks/useAutoFocus';
 import { useDirection, usePalette, useStyles, useTextStyle } from '../hooks/useTheme';
 import Field from './Field';
 import IconButton from './IconButton';
@@ -19,6 +20,7 @@ function renderAffix(affix, style) {
 }
 
 export default function TextField({
+  ref,
   label,
   isLabelHidden,
   value,
@@ -30,6 +32,7 @@ export default function TextField({
   prefix,
   suffix,
   isDisabled = false,
+  autoFocus = false,
   multiline = false,
   secureTextEntry = false,
   style,
@@ -44,6 +47,7 @@ export default function TextField({
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const focusProps = useAutoFocus(ref, autoFocus);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -60,6 +64,7 @@ export default function TextField({
       <InputBox isFocused={isFocused} hasError={Boolean(error)} isDisabled={isDisabled}>
         {renderAffix(prefix, styles.prefix)}
         <TextInput
+          {...focusProps}
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error || hint}

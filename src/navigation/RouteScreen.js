@@ -1,7 +1,9 @@
 // Renders one entry of the route table: checks its access, loads its code and contains its crashes.
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { QueryState, Screen } from '../components';
 import CrashBoundary from '../components/CrashBoundary';
+import { ScreenFocusContext } from '../components/ScreenFocusContext';
 import { useIsOnline } from '../hooks/useIsOnline';
 import AccessGate from './AccessGate';
 
@@ -28,11 +30,15 @@ function LazyScreen({ definition, ...screenProps }) {
 }
 
 export default function RouteScreen({ definition, ...screenProps }) {
+  const isFocused = useIsFocused();
+
   return (
-    <CrashBoundary>
-      <AccessGate routeName={definition.name} access={definition.access}>
-        <LazyScreen definition={definition} {...screenProps} />
-      </AccessGate>
-    </CrashBoundary>
+    <ScreenFocusContext value={isFocused}>
+      <CrashBoundary>
+        <AccessGate routeName={definition.name} access={definition.access}>
+          <LazyScreen definition={definition} {...screenProps} />
+        </AccessGate>
+      </CrashBoundary>
+    </ScreenFocusContext>
   );
 }

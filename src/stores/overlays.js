@@ -1,7 +1,11 @@
 // The open overlays, bottom first. Each is identified by its path: its ancestors' ids, then its own.
+import { createContext, useContext } from 'react';
 import { create } from 'zustand';
 
 export const ROOT_OVERLAY_PATH = '/';
+
+/** The path of the enclosing overlay. */
+export const OverlayPathContext = createContext(ROOT_OVERLAY_PATH);
 
 const useOverlays = create(() => ({ paths: [] }));
 
@@ -15,6 +19,16 @@ export function registerOverlay(path) {
   return () => useOverlays.setState(({ paths }) => ({ paths: paths.filter((other) => other !== path) }));
 }
 
+export function useIsInOverlay() {
+  return useContext(OverlayPathContext) !== ROOT_OVERLAY_PATH;
+}
+
+const selectTopPath = (state) => state.paths.at(-1) ?? ROOT_OVERLAY_PATH;
+
+export function getTopOverlayPath() {
+  return selectTopPath(useOverlays.getState());
+}
+
 export function useTopOverlayPath() {
-  return useOverlays((state) => state.paths.at(-1) ?? ROOT_OVERLAY_PATH);
+  return useOverlays(selectTopPath);
 }

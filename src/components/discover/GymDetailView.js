@@ -8,6 +8,7 @@ import { useGymActions } from '../../hooks/useGymActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Column, Row, Screen, TextLink } from '..';
+import LightStatusBar from '../LightStatusBar';
 import AmenitiesSection from './AmenitiesSection';
 import ContactSection from './ContactSection';
 import GymIntroduction from './GymIntroduction';
@@ -45,6 +46,7 @@ export default function GymDetailView({
 
   return (
     <Screen header={null} width="full" isScrollable={false} isEdgeToEdge={!isWide}>
+      {topInset > 0 && gym.photos.length > 0 && !isPastPhotos && <LightStatusBar />}
       <GymTopBar
         gym={gym}
         actions={actions}
