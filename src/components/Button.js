@@ -1,4 +1,5 @@
 // A pill button. While busy it shows a spinner and ignores presses.
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { getToneColor, RADII, SPACING } from '../constants/theme';
 import { usePalette, useStyles } from '../hooks/useTheme';
@@ -8,6 +9,8 @@ import Touchable from './Touchable';
 
 const VARIANT_TONES = { filled: 'onAccent', grey: 'default', outlined: 'accent', danger: 'danger' };
 const SIZE_TEXT_VARIANTS = { small: 'label', medium: 'bodyStrong', large: 'heading' };
+const CHARACTER_WIDTH = 9;
+const ICON_AND_PADDING_WIDTH = 52;
 
 export default function Button({
   label,
@@ -24,11 +27,15 @@ export default function Button({
   const palette = usePalette();
   const styles = useStyles(createStyles);
   const tone = VARIANT_TONES[variant];
+  // A button that shares a row omits its icon when a long translation needs the room.
+  const [width, setWidth] = useState(Infinity);
+  const isIconVisible = icon && width >= label.length * CHARACTER_WIDTH + ICON_AND_PADDING_WIDTH;
 
   return (
     <Touchable
       label={accessibilityLabel}
       aria-busy={isBusy}
+      onLayout={isFlexible ? (event) => setWidth(event.nativeEvent.layout.width) : undefined}
       isDisabled={isDisabled || isBusy}
       style={[
         styles.button,
@@ -41,7 +48,7 @@ export default function Button({
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={getToneColor(palette, tone)} />}
-      {!isBusy && icon && <Icon name={icon} tone={tone} size={size === 'small' ? 16 : 20} />}
+      {!isBusy && isIconVisible && <Icon name={icon} tone={tone} size={size === 'small' ? 16 : 20} />}
       <Text
         variant={SIZE_TEXT_VARIANTS[size]}
         weight={variant === 'filled' ? 'bold' : 'semibold'}
