@@ -2,7 +2,9 @@ import { disableNetwork } from 'firebase/firestore';
 import { createBackend } from '../../src/services/backend/createBackend';
 import { createFirebase } from '../../src/services/backend/createFirebase';
 import deviceLocation from '../../src/services/device/location';
+import { useActiveLanguage } from '../../src/stores/activeLanguage';
 import { usePreferences } from '../../src/stores/preferences';
+import { useSession } from '../../src/stores/session';
 import austinLocation from '../standIns/austinLocation';
 import { createLocalPush } from '../standIns/createLocalPush';
 import DrawnMapView from '../standIns/DrawnMapView';
@@ -26,7 +28,8 @@ export async function createDevServices() {
   // Defined by test/support/browser/openApp.js, which drives the app through it.
   const automation = globalThis.gymnookAutomation;
   const disconnect = () => disableNetwork(backend.db);
-  if (automation) Object.assign(automation, { clock, disconnect, preferences: usePreferences });
+  const stores = { activeLanguage: useActiveLanguage, preferences: usePreferences, session: useSession };
+  if (automation) Object.assign(automation, { clock, disconnect, ...stores });
   if (automation?.credentials) await backend.auth.signInWithPassword(automation.credentials);
 
   return {

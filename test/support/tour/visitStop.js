@@ -19,9 +19,11 @@ async function captureVariants(page, stop, { widths, themes, language }) {
   const problems = [];
   // The language changes after `open`, so that every stop can find its controls by their English names.
   if (language) {
-    // The profile's own language is applied when it loads.
-    await waitUntilSettled(page);
     await applyPreferences(page, { language });
+    await page.waitForFunction(
+      (expected) => globalThis.gymnookAutomation.activeLanguage.getState().language === expected,
+      language,
+    );
   }
   for (const width of widths) {
     await page.setViewportSize(getViewport(width));
@@ -54,6 +56,11 @@ export async function visitStop({ browser, server, demo }, stop, variants) {
     const user = typeof stop.user === 'string' ? LOGINS[stop.user] : await resolveValue(stop.user);
     const usesDeviceLocation = Boolean(stop.usesDeviceLocation);
     await openApp(page, user, await resolveValue(stop.path), { usesDeviceLocation });
+    // Until the profile loads, a tab shows the sign-in prompt; when it does, its language is applied.
+    if (typeof stop.user === 'string') {
+      await page.waitForFunction(() => globalThis.gymnookAutomation.session.getState().profile);
+      await waitUntilSettled(page);
+    }
     await stop.open?.(page, { server, demo });
     problems.push(...(await captureVariants(page, stop, variants)));
   } catch (error) {
