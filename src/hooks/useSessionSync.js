@@ -28,7 +28,10 @@ function useAuthSync(onSignedOut) {
   );
 }
 
-/** Mirrors Firebase Auth, the profile and the owner's gym into the session store. Mount it once. */
+/**
+ * Mirrors Firebase Auth, the profile and the owner's gym into the session store, and returns the live
+ * queries `{ profile, gym }`. Mount it once.
+ */
 export function useSessionSync(onSignedOut) {
   useAuthSync(onSignedOut);
   const { backend } = useServices();
@@ -54,4 +57,6 @@ export function useSessionSync(onSignedOut) {
   useEffect(() => {
     if (language) usePreferences.getState().setLanguage(language);
   }, [language]);
+
+  return { profile, gym };
 }

@@ -1,11 +1,22 @@
 // Stands in for a screen until the user may see it. The route stays, so signing in lands on that screen.
 import { useTranslation } from 'react-i18next';
-import { Screen, SkeletonList } from '../components';
+import { QueryState, Screen } from '../components';
 import CreateGymPrompt from '../components/accounts/CreateGymPrompt';
 import SignInPrompt from '../components/accounts/SignInPrompt';
 import WelcomeView from '../components/accounts/WelcomeView';
 import { getTabRole, isTab } from '../constants/tabs';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useSession } from '../stores/session';
+import { getQueryStatus } from '../utils/getQueryStatus';
+import { useSessionQueries } from './SessionQueriesContext';
+
+function OwnerGymState() {
+  const isOnline = useIsOnline();
+  const { status, error, isLive, retry } = useSessionQueries().gym;
+  // The profile names this gym, so an empty result means that the read was denied.
+  const isDenied = isLive && status === 'empty';
+  return <QueryState query={{ status: isDenied ? 'error' : getQueryStatus({ error, isOnline }), retry }} />;
+}
 
 export default function AccessGate({ routeName, access, children }) {
   const { t } = useTranslation();
@@ -20,7 +31,7 @@ export default function AccessGate({ routeName, access, children }) {
   if (lacksOwnerRole || (access === 'owner' && !hasGym)) {
     return (
       <Screen title={isTab(routeName) ? t(`common.tabs.${routeName}`) : undefined}>
-        {profile.gymId ? <SkeletonList /> : <CreateGymPrompt />}
+        {profile.gymId ? <OwnerGymState /> : <CreateGymPrompt />}
       </Screen>
     );
   }

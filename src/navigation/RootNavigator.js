@@ -9,6 +9,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import MessagingRuntime from '../components/messaging/MessagingRuntime';
+import OfflineSync from '../components/OfflineSync';
 import { isTab } from '../constants/tabs';
 import { useSessionSync } from '../hooks/useSessionSync';
 import { useDirection, usePalette } from '../hooks/useTheme';
@@ -17,6 +18,7 @@ import { useSession } from '../stores/session';
 import { createLinking } from './createLinking';
 import RouteScreen from './RouteScreen';
 import { ROUTES } from './routes';
+import { SessionQueriesContext } from './SessionQueriesContext';
 import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -46,7 +48,8 @@ export default function RootNavigator() {
   const direction = useDirection();
   const [linking] = useState(() => createLinking(settings.appUrl));
   const [initialRouteName] = useState(getInitialRouteName);
-  useSessionSync(resetToWelcome);
+  const sessionQueries = useSessionSync(resetToWelcome);
+  const profileId = useSession((state) => state.profile?.id);
 
   return (
     <NavigationContainer
@@ -56,15 +59,18 @@ export default function RootNavigator() {
       theme={createNavigationTheme(palette)}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {ROUTES.filter(({ name }) => !isTab(name)).map((definition) => (
-          <Stack.Screen key={definition.name} name={definition.name}>
-            {(props) => <RouteScreen definition={definition} {...props} />}
-          </Stack.Screen>
-        ))}
-      </Stack.Navigator>
+      <SessionQueriesContext value={sessionQueries}>
+        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {ROUTES.filter(({ name }) => !isTab(name)).map((definition) => (
+            <Stack.Screen key={definition.name} name={definition.name}>
+              {(props) => <RouteScreen definition={definition} {...props} />}
+            </Stack.Screen>
+          ))}
+        </Stack.Navigator>
+      </SessionQueriesContext>
       <MessagingRuntime />
+      {profileId && <OfflineSync userId={profileId} />}
     </NavigationContainer>
   );
 }

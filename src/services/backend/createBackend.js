@@ -1,8 +1,13 @@
-import { getCountFromServer, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+import { getCountFromServer, getDocFromServer, getDocsFromServer, limit, query } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { throwConvertedError } from './convertError.js';
 import { createAuthService } from './createAuthService.js';
 import { convertSnapshot, subscribeToDocument, subscribeToList } from './subscriptions.js';
+
+async function fetchDocuments(source) {
+  const snapshot = await getDocsFromServer(source).catch(throwConvertedError);
+  return snapshot.docs.map(convertSnapshot);
+}
 
 /** The app's access to Firebase. Calls and reads reject with a ReasonError. */
 export function createBackend({ auth, db, functions }) {
@@ -20,12 +25,14 @@ export function createBackend({ auth, db, functions }) {
     async fetchDocument(reference) {
       return convertSnapshot(await getDocFromServer(reference).catch(throwConvertedError));
     },
-    async fetchDocuments(query) {
-      const snapshot = await getDocsFromServer(query).catch(throwConvertedError);
-      return snapshot.docs.map(convertSnapshot);
+    fetchDocuments,
+    /** Returns `{ items, hasMore }`, as subscribeToList() first reports it. */
+    async fetchFirstPage(source, pageSize) {
+      const items = await fetchDocuments(query(source, limit(pageSize)));
+      return { items, hasMore: items.length === pageSize };
     },
-    async fetchCount(query) {
-      const snapshot = await getCountFromServer(query).catch(throwConvertedError);
+    async fetchCount(source) {
+      const snapshot = await getCountFromServer(source).catch(throwConvertedError);
       return snapshot.data().count;
     },
   };
