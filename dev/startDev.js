@@ -75,6 +75,11 @@ runCommand(async () => {
 `);
   return runExpo(['start', flags.lan ? '--lan' : '--localhost', '--port', flags.port], {
     cwd: resolveFromRoot('dev'),
-    env: { EXPO_PUBLIC_DEV_SERVER_URL: stack.devServerUrl, REACT_NATIVE_PACKAGER_HOSTNAME: appHost },
+    env: {
+      EXPO_PUBLIC_DEV_SERVER_URL: stack.devServerUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: appHost,
+      // Lazy bundling would delay the first visit to every screen by several seconds.
+      EXPO_NO_METRO_LAZY: '1',
+    },
   });
 });
