@@ -24,7 +24,8 @@ export default function AccessGate({ routeName, access, children }) {
   const hasGym = useSession((state) => state.gym !== null);
   if (access === 'guest') return children;
 
-  if (!profile) return isTab(routeName) ? <SignInPrompt tabName={routeName} /> : <WelcomeView isRequired />;
+  if (!profile && isTab(routeName)) return <SignInPrompt tabName={routeName} />;
+  if (!profile) return <WelcomeView isRequired targetRouteName={routeName} />;
 
   const lacksOwnerRole =
     isTab(routeName) && getTabRole(routeName) === 'owner' && !profile.roles.includes('owner');

@@ -140,6 +140,7 @@ test('a guest signs in to save, compares, and sees when a saved gym is unpublish
   await expect.poll(() => server.list('savedGyms', { userId: member.uid })).toHaveLength(2);
 
   await page.getByRole('tab', { name: 'Saved' }).click();
+  await expect(getButton(page, 'Compare all')).toBeEnabled();
   await page.getByRole('checkbox', { name: 'Compare Foundry Strength' }).click();
   await page.getByRole('checkbox', { name: 'Compare Juniper Yoga' }).click();
   await getButton(page, 'Compare 2 gyms').click();

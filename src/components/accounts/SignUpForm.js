@@ -14,7 +14,7 @@ import PasswordField from './PasswordField';
 
 const ROLE_ICONS = { member: 'compass-outline', owner: 'storefront-outline' };
 
-export default function SignUpForm() {
+export default function SignUpForm({ asksForRole }) {
   const { t } = useTranslation();
   const { backend } = useServices();
   const hasAccount = useSession((state) => state.userId !== null);
@@ -47,7 +47,7 @@ export default function SignUpForm() {
 
   return (
     <Column>
-      <Controller control={form.control} name="role" render={renderRoles} />
+      {asksForRole && <Controller control={form.control} name="role" render={renderRoles} />}
       <FormField
         control={form.control}
         name="displayName"

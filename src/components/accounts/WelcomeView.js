@@ -11,16 +11,20 @@ import PhoneCodeForm from './PhoneCodeForm';
 import SignInForm from './SignInForm';
 import SignUpForm from './SignUpForm';
 
-export default function WelcomeView({ isRequired = false, children }) {
+const MEMBER_ROUTE_NAMES = ['SaveGym', 'Thread', 'Checkout', 'Claim'];
+
+/** `targetRouteName` is the screen that opens after sign-in. */
+export default function WelcomeView({ isRequired = false, targetRouteName, children }) {
   const { t } = useTranslation();
   const userId = useSession((state) => state.userId);
   const { profile } = useSessionQueries();
   const { phoneCountries } = useCapabilities();
   const [mode, setMode] = useState('signIn');
   const needsProfile = Boolean(userId) && profile.status === 'empty';
+  const isMemberRoute = MEMBER_ROUTE_NAMES.includes(targetRouteName);
 
   function renderForm() {
-    if (mode === 'signUp' || needsProfile) return <SignUpForm />;
+    if (mode === 'signUp' || needsProfile) return <SignUpForm asksForRole={!isMemberRoute} />;
     if (userId) return <QueryState query={profile} />;
     return mode === 'phone' ? (
       <PhoneCodeForm submitLabel={t('accounts.signIn')} verifyCode={signInWithPhoneCode} />
@@ -37,7 +41,7 @@ export default function WelcomeView({ isRequired = false, children }) {
           {isRequired && !userId ? t('accounts.welcome.requiredTitle') : t('common.appName')}
         </Text>
         <Text tone="secondary" align="center">
-          {t('accounts.welcome.tagline')}
+          {isMemberRoute ? t(`accounts.signInPrompts.${targetRouteName}`) : t('accounts.welcome.tagline')}
         </Text>
       </Column>
       {!userId && mode !== 'phone' && (

@@ -15,6 +15,8 @@ export default function PlansSection({ gym, query, actions }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const plans = query.data;
   const visiblePlans = isExpanded ? plans : plans.slice(0, COLLAPSED_PLAN_COUNT);
+  // While capabilities are unknown, "Buy at the gym" would mislead; Checkout checks them again.
+  const hasPayments = capabilities.payments || !capabilities.isKnown;
   const bestValuePlan = findBestValuePlan(plans);
   const skeleton = (
     <Column role="progressbar" aria-label={t('kit.loading')}>
@@ -32,7 +34,7 @@ export default function PlansSection({ gym, query, actions }) {
             key={plan.id}
             plan={plan}
             isBestValue={plan === bestValuePlan}
-            canBuy={capabilities.payments && canBuyOnline(gym, plan)}
+            canBuy={hasPayments && canBuyOnline(gym, plan)}
             onBuy={actions.buyPlan}
             onAsk={actions.askAboutPlan}
           />

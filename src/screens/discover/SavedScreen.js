@@ -17,7 +17,9 @@ export default function SavedScreen() {
   const [checkedIds, setCheckedIds] = useState([]);
   const comparedIds = checkedIds.filter((gymId) => gymIds.includes(gymId));
   const canCompare = gymIds.length >= MIN_COMPARED_GYMS;
-  const hasEnoughChecked = comparedIds.length >= MIN_COMPARED_GYMS;
+  const comparesAll = comparedIds.length === 0 && gymIds.length <= MAX_COMPARED_GYMS;
+  const targetIds = comparesAll ? gymIds : comparedIds;
+  const hasEnoughGyms = targetIds.length >= MIN_COMPARED_GYMS;
 
   function setCompared(gymId, isCompared) {
     if (!isCompared) setCheckedIds(comparedIds.filter((id) => id !== gymId));
@@ -30,16 +32,18 @@ export default function SavedScreen() {
     if (setSaved(gymId, false)) showToast(t('discover.saved.removed'), { action: undoAction });
   }
 
-  const footer = canCompare && comparedIds.length > 0 && (
+  function getCompareLabel() {
+    if (comparesAll) return t('discover.compare.startAll');
+    if (hasEnoughGyms) return t('discover.compare.start', { count: targetIds.length });
+    return t('discover.compare.chooseAnother');
+  }
+
+  const footer = canCompare && targetIds.length > 0 && (
     <Button
       icon="git-compare-outline"
-      label={
-        hasEnoughChecked
-          ? t('discover.compare.start', { count: comparedIds.length })
-          : t('discover.compare.chooseAnother')
-      }
-      isDisabled={!hasEnoughChecked}
-      onPress={() => openScreen('Compare', { gymIds: comparedIds.join(',') })}
+      label={getCompareLabel()}
+      isDisabled={!hasEnoughGyms}
+      onPress={() => openScreen('Compare', { gymIds: targetIds.join(',') })}
       style={styles.compareButton}
     />
   );
