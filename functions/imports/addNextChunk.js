@@ -15,7 +15,7 @@ function buildImportedAccount(record, importId, plans, ruleContext) {
     consentSource: 'import',
   });
   const details = { ...EMPTY_CUSTOMER_DETAILS, ...fields, ...consentFields };
-  const memberships = terms.map(({ planIndex, ...term }) => ({
+  const memberships = terms.map(({ planIndex, isStartAssumed, ...term }) => ({
     ...term,
     plan: plans[planIndex],
     qrToken: createQrToken(),

@@ -12,7 +12,8 @@ const COMMON_DURATIONS = [
 ];
 
 function inferDuration(terms) {
-  const sampleTerms = terms.slice(0, SAMPLE_SIZE);
+  // An assumed startDate is the import day or the endDate, so it says nothing about the plan's duration.
+  const sampleTerms = terms.filter((term) => !term.isStartAssumed).slice(0, SAMPLE_SIZE);
   const fitCounts = COMMON_DURATIONS.map(
     (duration) => sampleTerms.filter((term) => hasDuration(term, duration)).length,
   );

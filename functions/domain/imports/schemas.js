@@ -15,6 +15,7 @@ const termSchema = z
   .object({
     planIndex: z.int().min(0),
     startDate: dateSchema,
+    isStartAssumed: z.boolean().default(false),
     endDate: dateSchema,
     visitsLeft: z.int().min(0).max(MAX_VISIT_LIMIT).nullable(),
   })

@@ -44,6 +44,7 @@ function resolveRecord(record, getFilePlan, options) {
       terms.push({
         planIndex: filePlan.index,
         startDate,
+        isStartAssumed: !term.startDate,
         endDate,
         visitsLeft: resolveVisitsLeft(term, filePlan),
       });

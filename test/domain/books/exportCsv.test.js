@@ -74,7 +74,7 @@ for (const language of LANGUAGE_CODES.filter((code) => localeEntries.includes(co
         ...DETAILS,
         tags: ['Mornings', 'Student'],
         owedMinor: 120050,
-        terms: [{ ...TERM, planIndex: 0 }],
+        terms: [{ ...TERM, planIndex: 0, isStartAssumed: false }],
         planName: '10 visits',
       },
     );
