@@ -5,10 +5,12 @@ import { Card, Column, DetailRow, Notice, ProgressBar, Row, Skeleton, Text } fro
 import { MAX_RECIPIENT_COUNT } from '../../../functions/domain/reminders/outreach';
 import { RADII } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
 
 export default function AudienceCard({ preview }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const openScreen = useOpenScreen();
 
   if (preview.status === 'loading') return <Skeleton height={108} radius={RADII.lg} />;
   if (preview.status === 'empty') return null;
@@ -56,6 +58,16 @@ export default function AudienceCard({ preview }) {
       {Object.entries(skippedCounts).map(([reason, count]) => (
         <DetailRow key={reason} label={t(`reminders.reasons.${reason}`)} value={formatNumber(count)} />
       ))}
+      {skippedCounts.no_consent > reachableCount && (
+        <Notice
+          tone="info"
+          message={t('reminders.audience.consentHint')}
+          action={{
+            label: t('reminders.audience.openRules'),
+            onPress: () => openScreen('Reminders', { open: 'rules' }),
+          }}
+        />
+      )}
     </Card>
   );
 }

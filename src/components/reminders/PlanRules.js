@@ -10,9 +10,11 @@ import { RADII } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useChannels } from '../../hooks/useChannels';
 import { useLiveList } from '../../hooks/useLiveQuery';
+import { useToday } from '../../hooks/useNow';
+import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { useReminderText } from '../../hooks/useReminderText';
 import { useShowSuccess } from '../../hooks/useShowSuccess';
-import { getPlanRulesQuery } from '../../services/backend/reminders';
+import { getPlanMemberQuery, getPlanRulesQuery } from '../../services/backend/reminders';
 import RuleRow from './RuleRow';
 
 export default function PlanRules({ plan, onEdit }) {
@@ -22,10 +24,13 @@ export default function PlanRules({ plan, onEdit }) {
   const showSuccess = useShowSuccess();
   const query = useLiveList(getPlanRulesQuery(plan.gymId, plan.id));
   const createAction = useAction('createReminderRules');
+  const today = useToday(useOwnerGym().timeZone);
+  const isArchived = plan.status === 'archived';
+  const memberQuery = useLiveList(isArchived ? getPlanMemberQuery(plan, today) : null);
 
   const rules = [...query.data].sort((first, second) => getSignedOffset(first) - getSignedOffset(second));
-  const isArchived = plan.status === 'archived';
-  if (isArchived && rules.length === 0) return null;
+  // An archived plan, such as an imported one, needs reminders while it has members.
+  if (isArchived && rules.length === 0 && memberQuery.data.length === 0) return null;
 
   const suggestedRules = listSuggestedRules(plan).map(({ templateName, trigger, offsetDays }) => ({
     trigger,

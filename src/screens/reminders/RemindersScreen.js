@@ -12,6 +12,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useLiveList } from '../../hooks/useLiveQuery';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
+import { useRouteRequest } from '../../hooks/useRouteRequest';
 import { getOutreachesQuery } from '../../services/backend/reminders';
 
 const SECTIONS = ['automatic', 'outreach'];
@@ -23,6 +24,7 @@ export default function RemindersScreen() {
   const openScreen = useOpenScreen();
   const [section, setSection] = useState(SECTIONS[0]);
   const [chosenId, setChosenId] = useState(null);
+  useRouteRequest('rules', () => setSection('automatic'));
   const isOutreach = section === 'outreach';
   const outreaches = useLiveList(isOutreach ? getOutreachesQuery(gym.id) : null);
   const selectedId = isWide ? (chosenId ?? outreaches.data[0]?.id) : null;

@@ -17,6 +17,24 @@ export function getEligiblePlansQuery(gymId) {
   };
 }
 
+/** Selects one customer whose last term is on `plan` and has not ended before `today`. */
+export function getPlanMemberQuery(plan, today) {
+  return {
+    key: ['planMember', plan.id, today],
+    build: (db) =>
+      buildGymQuery(
+        db,
+        'customers',
+        plan.gymId,
+        where('lastPlanId', '==', plan.id),
+        where('filters', 'array-contains', 'all'),
+        where('lastCoveredDate', '>=', today),
+        orderBy('lastCoveredDate'),
+      ),
+    pageSize: 1,
+  };
+}
+
 export function getPlanRulesQuery(gymId, planId) {
   return {
     key: ['reminderRules', gymId, planId],

@@ -5,6 +5,7 @@ import {
   getDeliveriesQuery,
   getEligiblePlansQuery,
   getOutreachesQuery,
+  getPlanMemberQuery,
   getPlanRulesQuery,
 } from '../../../src/services/backend/reminders.js';
 import { createTestServer } from '../../support/createTestServer.js';
@@ -21,6 +22,7 @@ const { id: outreachId, gymId } = await gym.createOutreach();
 
 const QUERIES = {
   'eligible plans': getEligiblePlansQuery(gymId),
+  'members of a plan': getPlanMemberQuery({ id: gym.planId, gymId }, '2027-03-01'),
   rules: getPlanRulesQuery(gymId, gym.planId),
   outreaches: getOutreachesQuery(gymId),
   reminders: getDeliveriesQuery(gymId, {}),
