@@ -175,6 +175,14 @@ test("renewing from Today takes 2 taps and updates the day's figures", async ({ 
   await expect(page.getByRole('button', { name: '$98 taken today' })).toBeVisible();
 });
 
+test("today's takings open the day's totals by method", async ({ server, openApp }) => {
+  const page = await openApp((await server.createGym()).owner, '/operations');
+
+  await page.getByRole('button', { name: 'taken today' }).click();
+
+  await expect(page.getByText('By method · Today')).toBeInViewport();
+});
+
 test('a pass leads to its receipt and to online renewal', async ({ server, openApp }) => {
   const gym = await createPaymentFixtures(server).createOnlineGym();
   const member = await server.createUser();

@@ -29,7 +29,7 @@ export default function TodayTiles({ totals, expiringCustomers }) {
         tone="success"
         value={totals ? formatAmount(totals.netMinor ?? 0) : '–'}
         label={t('desk.today.taken')}
-        onPress={() => openScreen('Transactions')}
+        onPress={() => openScreen('Transactions', { open: 'todayReport' })}
       />
       <StatTile
         icon="hourglass"

@@ -16,6 +16,7 @@ import { useToday } from '../../hooks/useNow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { useRangeLabel } from '../../hooks/useRangeLabel';
+import { useRouteRequest } from '../../hooks/useRouteRequest';
 import { getTotalsQuery, getTransactionListQuery } from '../../services/backend/books';
 
 const NO_FILTERS = { dates: { preset: 'allTime' }, method: null, status: null };
@@ -30,6 +31,12 @@ export default function TransactionsScreen() {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [view, setView] = useState('payments');
   const [selectedId, setSelectedId] = useState(null);
+
+  useRouteRequest('todayReport', () => {
+    setFilters({ ...NO_FILTERS, dates: { preset: 'today' } });
+    setView('report');
+    setSelectedId(null);
+  });
 
   const { dates, method, status } = filters;
   const range = dates.customRange ?? RANGE_PRESETS[dates.preset](today);
@@ -83,7 +90,6 @@ export default function TransactionsScreen() {
           onChange={setView}
         />
       )}
-      {isListHidden && revenue}
       <TransactionFilters
         filters={filters}
         rangeLabel={rangeLabel}
@@ -92,6 +98,7 @@ export default function TransactionsScreen() {
         onChange={setFilters}
       />
       {isListHidden && breakdown}
+      {isListHidden && revenue}
     </>
   );
 
