@@ -31,8 +31,8 @@ async function createMissingPlans(context, transaction, filePlans, records) {
   const planIds = filePlans.map(({ planId, name }, index) => {
     const terms = allTerms.filter(({ planIndex }) => planIndex === index);
     if (planId || terms.length === 0) return planId;
-    const plan = { ...buildPlan(context, gym, activePlans, inferPlan(name, terms)), status: 'archived' };
-    changedPlans.push(plan);
+    const plan = buildPlan(context, gym, activePlans, inferPlan(name, terms));
+    changedPlans.push({ ...plan, status: 'archived', needsPrice: true });
     return plan.id;
   });
   commitPlans(context, { gym, activePlans, changedPlans }, transaction);

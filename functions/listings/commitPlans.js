@@ -14,6 +14,7 @@ export function buildPlan({ db, now }, gym, activePlans, fields) {
     gymId: gym.id,
     currency: gym.currency,
     status: 'active',
+    needsPrice: false,
     sortOrder: getNextSortOrder(activePlans),
     createdAt: now,
   };

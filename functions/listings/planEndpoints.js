@@ -33,6 +33,10 @@ function changePlan(context, planId, getChanges) {
   });
 }
 
+function getRestoredFields(activePlans) {
+  return { status: 'active', needsPrice: false, sortOrder: getNextSortOrder(activePlans) };
+}
+
 export const createPlan = {
   access: 'owner',
   schema: gymRequestSchema.extend(planFormShape),
@@ -52,10 +56,11 @@ export const updatePlan = {
   access: 'owner',
   schema: planInputSchema.extend(planFormShape),
   handle: (context, { gymId, planId, currency, ...fields }) =>
-    changePlan(context, planId, ({ gym, plan }) => {
+    changePlan(context, planId, ({ gym, plan, activePlans }) => {
       assertCurrency(gym, currency);
       assertOnlineSaleAllowed(gym, fields, plan);
-      return fields;
+      // An imported plan is archived only until it has a price.
+      return plan.needsPrice ? { ...fields, ...getRestoredFields(activePlans) } : fields;
     }),
 };
 
@@ -70,7 +75,7 @@ export const restorePlan = {
   schema: planInputSchema,
   handle: (context, { planId }) =>
     changePlan(context, planId, ({ plan, activePlans }) =>
-      plan.status === 'archived' ? { status: 'active', sortOrder: getNextSortOrder(activePlans) } : {},
+      plan.status === 'archived' ? getRestoredFields(activePlans) : {},
     ),
 };
 

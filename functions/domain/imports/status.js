@@ -4,3 +4,7 @@ export const ACTIVE_IMPORT_STATUSES = ['running', 'undoing'];
 export function isImportActive({ status }) {
   return ACTIVE_IMPORT_STATUSES.includes(status);
 }
+
+export function countProcessedRecords({ status, addedCount, removedCount, keptCount }) {
+  return status === 'running' ? addedCount : removedCount + keptCount;
+}

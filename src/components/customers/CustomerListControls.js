@@ -6,6 +6,7 @@ import { Column, IconButton, Row, SearchField, SectionHeader, SegmentedControl, 
 import { CUSTOMER_SORTS } from '../../../functions/domain/customers/listOptions';
 import { SPACING } from '../../constants/theme';
 import { useCustomerCounts } from '../../hooks/useCustomerCounts';
+import ActiveImportNotice from '../imports/ActiveImportNotice';
 import CustomerFilterChips from './CustomerFilterChips';
 
 export default function CustomerListControls({
@@ -54,6 +55,7 @@ export default function CustomerListControls({
         )}
       </Row>
       <CustomerFilterChips {...chipProps} />
+      <ActiveImportNotice />
       <Sheet
         isVisible={isSheetOpen}
         title={t('customers.options.title')}

@@ -2,7 +2,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askConfirmation, Button, Column, IconTile, Notice, ProgressBar, QueryState, Screen, Text } from '..';
-import { isImportActive } from '../../../functions/domain/imports/status';
+import { countProcessedRecords, isImportActive } from '../../../functions/domain/imports/status';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -46,7 +46,7 @@ export default function ImportProgress({ importId, onBack }) {
   }
 
   function renderStatus({ status, totalCount, addedCount, removedCount, keptCount }) {
-    const doneCount = status === 'running' ? addedCount : removedCount + keptCount;
+    const doneCount = countProcessedRecords(importRun);
     const getCountValues = (count) => ({ count, total: formatNumber(count) });
     const title = t(`imports.progress.${status}`, getCountValues(addedCount));
     const messages = [
@@ -105,7 +105,7 @@ export default function ImportProgress({ importId, onBack }) {
             <Button
               label={t('imports.progress.seePlans')}
               variant="grey"
-              onPress={() => openScreen('Plans')}
+              onPress={() => openScreen('Plans', { open: 'archive' })}
             />
           )}
           <Button

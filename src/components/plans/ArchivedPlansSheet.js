@@ -11,23 +11,23 @@ function ArchivedPlanRow({ plan, onEdit }) {
   const { t } = useTranslation();
   const { formatPrice, formatTerm } = usePlanText();
   const { restorePlan, isBusy } = usePlanArchive();
+  const price = plan.needsPrice ? t('plans.noPrice') : formatPrice(plan.priceMinor, plan.currency);
+  // Restoring an imported plan without a price would sell it for free.
+  const buttonProps = plan.needsPrice
+    ? { label: t('plans.setPrice'), onPress: onEdit }
+    : {
+        label: t('plans.restore'),
+        accessibilityLabel: t('plans.restoreNamed', { name: plan.name }),
+        onPress: () => restorePlan(plan),
+      };
 
   return (
     <ListRow
       title={plan.name}
-      hint={`${formatPrice(plan.priceMinor, plan.currency)} · ${formatTerm(plan)}`}
+      hint={`${price} · ${formatTerm(plan)}`}
       isUserText
       onPress={onEdit}
-      control={
-        <Button
-          variant="outlined"
-          size="small"
-          label={t('plans.restore')}
-          accessibilityLabel={t('plans.restoreNamed', { name: plan.name })}
-          isBusy={isBusy}
-          onPress={() => restorePlan(plan)}
-        />
-      }
+      control={<Button variant="outlined" size="small" isBusy={isBusy} {...buttonProps} />}
     />
   );
 }

@@ -12,22 +12,30 @@ export default function PlanSheet({ plan, onClose }) {
   const { t, i18n } = useTranslation();
   const { id: gymId, currency, status } = useOwnerGym();
   const action = useAction(plan.id ? 'updatePlan' : 'createPlan');
+  const initialPlan = plan.needsPrice ? { ...plan, priceMinor: undefined } : plan;
   const schema = createPlanFormSchema(currency, i18n.language);
   const { control, formState, handleSubmit } = useZodForm(schema, {
-    defaultValues: getPlanFormValues(plan, currency, i18n.language),
+    defaultValues: getPlanFormValues(initialPlan, currency, i18n.language),
   });
 
   async function savePlan(fields) {
     const { ok } = await action.run({ gymId, planId: plan.id, currency, ...fields });
     if (!ok) return;
     onClose();
-    showToast(status === 'published' && fields.listed ? t('plans.savedLive') : t('plans.saved'));
+    const staysArchived = plan.status === 'archived' && !plan.needsPrice;
+    const isLive = status === 'published' && fields.listed && !staysArchived;
+    showToast(isLive ? t('plans.savedLive') : t('plans.saved'));
   }
 
   const footer = (
     <>
       <Notice message={action.errorMessage} />
-      <Button label={t('plans.save')} size="large" isBusy={action.isBusy} onPress={handleSubmit(savePlan)} />
+      <Button
+        label={plan.needsPrice ? t('plans.saveAndRestore') : t('plans.save')}
+        size="large"
+        isBusy={action.isBusy}
+        onPress={handleSubmit(savePlan)}
+      />
     </>
   );
 

@@ -7,6 +7,7 @@ import { IconButton, Screen } from '../../components';
 import ArchivedPlansSheet from '../../components/plans/ArchivedPlansSheet';
 import PlanManager from '../../components/plans/PlanManager';
 import PlanSheet from '../../components/plans/PlanSheet';
+import { useRouteRequest } from '../../hooks/useRouteRequest';
 
 const BLANK_PLAN = { ...PLAN_TEMPLATES.monthly, name: '' };
 
@@ -15,6 +16,7 @@ export default function PlansScreen() {
   const scrollRef = useAnimatedRef();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+  useRouteRequest('archive', () => setOpenSheet('archive'));
 
   const actions = (
     <>

@@ -10,6 +10,10 @@ export function getImportListQuery(gymId) {
   };
 }
 
+export function getLatestImportQuery(gymId) {
+  return { ...getImportListQuery(gymId), key: ['latestImport', gymId], pageSize: 1 };
+}
+
 export function getImportQuery(importId) {
   return { key: ['import', importId], build: (db) => doc(db, 'imports', importId) };
 }

@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 import { collection, doc, getDoc, getDocs, query, updateDoc, where } from 'firebase/firestore';
 import { MINUTE_MS } from '../../../functions/domain/calendar.js';
 import { finishImport, getImportListQuery } from '../../../src/services/backend/imports.js';
+import { DEFAULT_PLAN } from '../../support/createFixtures.js';
 import { createTestServer } from '../../support/createTestServer.js';
 import { createImportInput, createMemberCsv, importCsv } from '../../support/importHelpers.js';
 
@@ -56,6 +57,16 @@ describe('an import', () => {
       name: 'Annual',
     });
     assert.deepEqual([status, listed, durationUnit, durationCount], ['archived', false, 'year', 1]);
+  });
+
+  test('adds a plan that is restored by giving it a price', async () => {
+    const gym = await createImportedGym();
+    const [{ id: planId }] = await gym.list('plans', { needsPrice: true });
+
+    await gym.call('updatePlan', { ...DEFAULT_PLAN, planId });
+
+    const { status, needsPrice } = await server.read('plans', planId);
+    assert.deepEqual({ status, needsPrice }, { status: 'active', needsPrice: false });
   });
 
   for (const collectionName of ['transactions', 'gymTotals', 'deliveries', 'importChunks']) {
