@@ -8,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import ClaimCodeSheet from '../desk/ClaimCodeSheet';
+import ContactSheet from './ContactSheet';
 import CustomerPhotoButton from './CustomerPhotoButton';
 import TagSheet from './TagSheet';
 
@@ -26,7 +27,7 @@ export default function CustomerHeading({ customer, actions }) {
 
   function openConversation() {
     if (customer.userId) openScreen('Thread', { gymId: gym.id, memberId: customer.userId });
-    else setOpenSheet('claimCode');
+    else setOpenSheet('contact');
   }
 
   return (
@@ -71,6 +72,13 @@ export default function CustomerHeading({ customer, actions }) {
       )}
       <Notice tone="warning" message={customer.alert} />
       {openSheet === 'tags' && <TagSheet customers={[customer]} onClose={closeSheet} />}
+      {openSheet === 'contact' && (
+        <ContactSheet
+          customer={customer}
+          onGiveClaimCode={() => setOpenSheet('claimCode')}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'claimCode' && <ClaimCodeSheet customer={customer} onClose={closeSheet} />}
     </Column>
   );

@@ -1,8 +1,9 @@
-// The button and menu that merge, archive, restore or erase a customer.
+// The button and menu that check in, merge, archive, restore or erase a customer.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, IconButton } from '..';
 import { useCustomerArchive } from '../../hooks/useCustomerArchive';
+import { useRecordCheckIn } from '../../hooks/useRecordCheckIn';
 import EraseSheet from './EraseSheet';
 import MergePickerSheet from './MergePickerSheet';
 import MergePreviewSheet from './MergePreviewSheet';
@@ -10,6 +11,7 @@ import MergePreviewSheet from './MergePreviewSheet';
 export default function CustomerRecordMenu({ customer, onMerged, onErased }) {
   const { t } = useTranslation();
   const { archiveCustomer, restoreCustomer } = useCustomerArchive(customer);
+  const checkInCustomer = useRecordCheckIn(customer);
   const [openSheet, setOpenSheet] = useState(null);
   const [duplicate, setDuplicate] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -20,6 +22,12 @@ export default function CustomerRecordMenu({ customer, onMerged, onErased }) {
   }
 
   const actions = [
+    {
+      icon: 'log-in-outline',
+      tone: 'success',
+      label: t('customers.record.checkIn'),
+      onPress: checkInCustomer,
+    },
     {
       icon: 'git-merge-outline',
       label: t('customers.merge.action'),
