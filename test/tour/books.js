@@ -6,6 +6,7 @@ import {
   UNREFUNDABLE_CARD,
 } from '../support/createPaymentFixtures.js';
 import { chooseImportFile, importCsv, pasteImportCells } from '../support/importHelpers.js';
+import { createLongNameOwner } from '../support/tour/ownerFixtures.js';
 
 const MESSY_CELLS = [
   'Name,Phone,Plan,End date,Balance,Tags',
@@ -128,4 +129,5 @@ export default [
     path: '/import',
     open: (page) => pressButton(page, 'members.csv'),
   },
+  { name: 'long-names', user: createLongNameOwner, path: '/transactions' },
 ];

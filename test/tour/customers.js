@@ -1,3 +1,5 @@
+import { createLongNameOwner, LONG_CUSTOMER_NAME } from '../support/tour/ownerFixtures.js';
+
 const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
 const clickRadio = (page, name) => page.getByRole('radio', { name }).click();
 
@@ -82,5 +84,11 @@ export default [
     name: 'empty',
     user: async ({ server }) => (await server.createGym({ hasPhoto: false, isPublished: false })).owner,
     path: '/customers',
+  },
+  {
+    name: 'long-names',
+    user: createLongNameOwner,
+    path: '/customers',
+    open: (page) => clickButton(page, LONG_CUSTOMER_NAME),
   },
 ];

@@ -1,4 +1,5 @@
 import { waitUntilSettled } from '../support/tour/inspectPage.js';
+import { createEmptyGymOwner, createLongNameOwner } from '../support/tour/ownerFixtures.js';
 
 const CAMERA_ALLOWED = { permissions: ['camera'] };
 
@@ -64,12 +65,28 @@ export default [
     name: 'visits',
     user: 'owner',
     path: getRecordPath('member'),
-    open: (page) => openSection(page, 'Visits'),
+    async open(page) {
+      await waitUntilSettled(page);
+      // Wide screens show the calendar beside the history and have no such section.
+      const visitsSection = page.getByRole('radio', { name: 'Visits' });
+      if (await visitsSection.isVisible()) await visitsSection.click();
+    },
   },
   {
     name: 'claim-code',
     user: 'owner',
     path: getRecordPath('pack'),
     open: (page) => openDetailsAction(page, 'Give a claim code'),
+  },
+  { name: 'today-empty', user: createEmptyGymOwner, path: '/operations' },
+  {
+    name: 'long-names',
+    user: createLongNameOwner,
+    path: '/operations',
+    async open(page) {
+      await page.getByPlaceholder('Check in by name').fill('max');
+      await page.getByRole('button', { name: /Maximiliana.*Owes/ }).click();
+      await page.getByRole('button', { name: 'Undo check-in' }).waitFor();
+    },
   },
 ];

@@ -1,4 +1,5 @@
 import { WIZARD_STEPS } from '../../functions/domain/listings/wizardSteps.js';
+import { createEmptyGymOwner, createLongNameOwner } from '../support/tour/ownerFixtures.js';
 
 const EDITOR_SECTIONS = ['basics', 'location', 'hours', 'amenities', 'contact', 'houseRules'];
 
@@ -67,4 +68,6 @@ export default [
   { name: 'draft', user: createDraftOwner({ gym: { wizardStep: 'photos' } }), path: '/my-gym' },
   { name: 'missing', user: createDraftOwner(), path: '/my-gym', open: openMissingList },
   { name: 'suspended', user: createDraftOwner({ status: 'suspended' }), path: '/my-gym' },
+  { name: 'long-names', user: createLongNameOwner, path: '/my-gym' },
+  { name: 'plans-empty', user: createEmptyGymOwner, path: '/plans' },
 ];

@@ -1,3 +1,5 @@
+import { createLongNameOwner } from '../support/tour/ownerFixtures.js';
+
 async function pressButtons(page, buttonNames) {
   for (const name of buttonNames) await page.getByRole('button', { name, exact: true }).click();
 }
@@ -50,4 +52,5 @@ export default [
   },
   createStop('void', getPaymentPath('transactions', 'owing'), ['Void']),
   createStop('closure', '/customers', ['Customer tools', 'Extend everyone after a closure']),
+  { ...createStop('long-names', '/operations', [/^Renew /]), user: createLongNameOwner },
 ];

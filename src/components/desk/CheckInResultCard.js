@@ -52,11 +52,11 @@ export default function CheckInResultCard({ result, onRemedy, onDismiss }) {
         <Row gap="md">
           <CustomerAvatar customer={customer} size={80} />
           <Column gap={0} isFlexible>
-            <Text variant="title" isUserText>
+            <Text variant="title" isUserText numberOfLines={3}>
               {customer.name}
             </Text>
             {term && (
-              <Text variant="heading" weight="regular" tone="secondary" isUserText>
+              <Text variant="heading" weight="regular" tone="secondary" isUserText numberOfLines={2}>
                 {term.planName}
               </Text>
             )}
