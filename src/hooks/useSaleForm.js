@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { convertSearchToDetails } from '../../functions/domain/customers/search';
 import { isDayPass, isPack } from '../../functions/domain/memberships/membershipState';
 import { quoteSale } from '../../functions/domain/memberships/sale';
 import { createSaleFormSchema } from '../../functions/domain/memberships/formSchemas';
@@ -10,7 +11,7 @@ import { useOwnerGym } from './useOwnerGym';
 import { useOwnerPlans } from './useOwnerPlans';
 import { useZodForm } from './useZodForm';
 
-const DEFAULT_VALUES = { customer: { name: '', phone: '', email: '' }, discountValue: '', paidMinor: null };
+const DEFAULT_VALUES = { discountValue: '', paidMinor: null };
 
 // A null startDate follows the default. `payment` is a desk method or 'later'.
 const DEFAULT_CHOICES = { startDate: null, discountType: null, waiveJoiningFee: false, payment: 'cash' };
@@ -32,7 +33,7 @@ function useSellablePlans(summary, excludedPlanId) {
  * The state of a sale or plan change. `customer` is null for a new one, and `planChange` is a result of
  * quotePlanChange(). `sale` is the input of the rule; it and `quote` are null while there is no plan.
  */
-export function useSaleForm({ customer, initialPlanId, excludedPlanId, planChange }) {
+export function useSaleForm({ customer, initialPlanId, excludedPlanId, planChange, searchText = '' }) {
   const gym = useOwnerGym();
   const today = useToday(gym.timeZone);
   const { language } = useFormat();
@@ -44,7 +45,9 @@ export function useSaleForm({ customer, initialPlanId, excludedPlanId, planChang
   });
   const { planId, startDate, discountType, waiveJoiningFee, payment } = choices;
   const schema = createSaleFormSchema({ gym, language, discountType, isNewCustomer: !customer });
-  const form = useZodForm(schema, { defaultValues: DEFAULT_VALUES });
+  const form = useZodForm(schema, {
+    defaultValues: { ...DEFAULT_VALUES, customer: convertSearchToDetails(searchText) },
+  });
   const [discountText, paidText] = useWatch({ control: form.control, name: ['discountValue', 'paidMinor'] });
 
   const plan = selectPlan(plansQuery.data, planId);

@@ -107,6 +107,16 @@ function parseSearchText(text) {
   };
 }
 
+/** Returns a new customer's `{ name, phone, email }`, with the search `text` in the field that it resembles. */
+export function convertSearchToDetails(text) {
+  const details = { name: '', phone: '', email: '' };
+  if (text.includes('@')) return { ...details, email: text.trim() };
+  if (parseSearchText(text).digits) return { ...details, phone: text.trim() };
+  // The search field does not capitalize, unlike the name field.
+  const words = text.trim().split(/\s+/);
+  return { ...details, name: words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' ') };
+}
+
 /** Returns `{ kind, key }` to look up in `searchKeys[kind]`, or null if `text` has no letter or digit. */
 export function getQueryKey(text) {
   const { words, digits } = parseSearchText(text);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import SaleSheet from '../memberships/SaleSheet';
 import NewCustomerSheet from './NewCustomerSheet';
 
-export default function AddCustomerFlow({ onAdded, onClose }) {
+export default function AddCustomerFlow({ searchText, onAdded, onClose }) {
   const [typedValues, setTypedValues] = useState(null);
 
   if (typedValues)
@@ -11,6 +11,7 @@ export default function AddCustomerFlow({ onAdded, onClose }) {
   return (
     <SaleSheet
       customer={null}
+      searchText={searchText}
       onSold={({ customerId }) => onAdded(customerId)}
       onSkipSale={setTypedValues}
       onClose={onClose}

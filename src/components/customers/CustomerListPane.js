@@ -17,12 +17,19 @@ import CustomerRow from './CustomerRow';
 import SelectableCustomerRow from './SelectableCustomerRow';
 import TagSheet from './TagSheet';
 
-export default function CustomerListPane({ filter, tag, onFilterChange, openCustomerId, onOpenCustomer }) {
+export default function CustomerListPane({
+  filter,
+  tag,
+  onFilterChange,
+  searchText,
+  onSearchTextChange,
+  openCustomerId,
+  onOpenCustomer,
+}) {
   const { t } = useTranslation();
   const gym = useOwnerGym();
   const openScreen = useOpenScreen();
   const selection = useCustomerSelection();
-  const [searchText, setSearchText] = useState('');
   const [chosenSort, setChosenSort] = useState(null);
   const [openSheet, setOpenSheet] = useState(null);
 
@@ -35,17 +42,13 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
   const selectedCount = selection.customers.length;
   useAndroidBack(selection.isActive ? selection.endSelection : null);
 
-  function changeFilter(choice) {
-    setSearchText('');
-    onFilterChange(choice);
-  }
-
   function getEmptyState() {
     if (isSearching) {
       return {
         icon: 'search',
         title: t('customers.empty.searchTitle'),
         message: t('customers.empty.searchMessage'),
+        action: { label: t('customers.form.addTitle'), variant: 'grey', onPress: () => setOpenSheet('add') },
       };
     }
     if (isFiltered) {
@@ -53,7 +56,7 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
         icon: 'checkmark-done',
         title: t('customers.empty.filterTitle'),
         message: t(`customers.emptyFilters.${tag ? 'tag' : filter}`),
-        secondaryAction: { label: t('customers.empty.showAll'), onPress: () => changeFilter({}) },
+        secondaryAction: { label: t('customers.empty.showAll'), onPress: () => onFilterChange({}) },
       };
     }
     return {
@@ -132,10 +135,10 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
       {/* A search looks at everyone, so no chip is selected during one. */}
       <CustomerListControls
         searchText={searchText}
-        onSearchTextChange={setSearchText}
+        onSearchTextChange={onSearchTextChange}
         filter={isSearching || tag ? null : filter}
         tag={isSearching ? null : tag}
-        onFilterChange={changeFilter}
+        onFilterChange={onFilterChange}
         sort={sort}
         onSortChange={setChosenSort}
       />
@@ -147,7 +150,13 @@ export default function CustomerListPane({ filter, tag, onFilterChange, openCust
         header={outreachButton}
         empty={getEmptyState()}
       />
-      {openSheet === 'add' && <AddCustomerFlow onAdded={onOpenCustomer} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'add' && (
+        <AddCustomerFlow
+          searchText={list.status === 'empty' ? searchText : ''}
+          onAdded={onOpenCustomer}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
       {openSheet === 'tags' && (
         <TagSheet
           customers={selection.customers}

@@ -22,7 +22,7 @@ export default function CheckInDesk({ desk, searchAccessory }) {
         <CheckInSearchResults
           text={searchText}
           onSelect={(customer) => checkInCustomer(customer.id)}
-          onAddCustomer={() => setRemedy({ name: 'sell', customer: null })}
+          onAddCustomer={() => setRemedy({ name: 'sell', customer: null, searchText })}
         />
       )}
       {!isSearching && attempt && (

@@ -4,7 +4,7 @@ import ResumeSheet from '../memberships/ResumeSheet';
 import SaleSheet from '../memberships/SaleSheet';
 import StartTodaySheet from './StartTodaySheet';
 
-export default function RemedySheet({ name, customer, term, onResolved, onClose }) {
+export default function RemedySheet({ name, customer, term, searchText, onResolved, onClose }) {
   const handleDone = () => onResolved(customer.id);
 
   if (name === 'takePayment') return <PaymentSheet customer={customer} onClose={onClose} />;
@@ -22,6 +22,11 @@ export default function RemedySheet({ name, customer, term, onResolved, onClose 
     return <StartTodaySheet customer={customer} term={term} onDone={handleDone} onClose={onClose} />;
   }
   return (
-    <SaleSheet customer={customer} onSold={({ customerId }) => onResolved(customerId)} onClose={onClose} />
+    <SaleSheet
+      customer={customer}
+      searchText={searchText}
+      onSold={({ customerId }) => onResolved(customerId)}
+      onClose={onClose}
+    />
   );
 }

@@ -9,11 +9,19 @@ import { useSaleForm } from '../../hooks/useSaleForm';
 import { useShowSuccess } from '../../hooks/useShowSuccess';
 import { getCustomerQuery } from '../../services/backend/customers';
 import NewCustomerFields from '../customers/NewCustomerFields';
+import ArchivedPlanNotice from './ArchivedPlanNotice';
 import SaleFields from './SaleFields';
 import SaleSummary from './SaleSummary';
 
-/** `onSkipSale(typedCustomer)` offers to add a new customer without a plan. */
-export default function SaleSheet({ customer: initialCustomer = null, planId, onSold, onSkipSale, onClose }) {
+/** For a new customer, `searchText` prefills a field and `onSkipSale(typedCustomer)` offers to skip the plan. */
+export default function SaleSheet({
+  customer: initialCustomer = null,
+  planId,
+  searchText,
+  onSold,
+  onSkipSale,
+  onClose,
+}) {
   const { t } = useTranslation();
   const showSuccess = useShowSuccess();
   const [chosenCustomer, setChosenCustomer] = useState(initialCustomer);
@@ -21,7 +29,7 @@ export default function SaleSheet({ customer: initialCustomer = null, planId, on
   const [customer, holdCustomerDuring] = useHeldValue(
     customerQuery.isLive ? (customerQuery.data ?? chosenCustomer) : chosenCustomer,
   );
-  const saleForm = useSaleForm({ customer, initialPlanId: planId });
+  const saleForm = useSaleForm({ customer, initialPlanId: planId, searchText });
   const { form, sale, quote, request } = saleForm;
   const action = useSaleAction('sellMembership', quote);
 
@@ -66,6 +74,7 @@ export default function SaleSheet({ customer: initialCustomer = null, planId, on
           onPress={() => onSkipSale(form.getValues('customer'))}
         />
       )}
+      {customer?.lastPlanId && <ArchivedPlanNotice lastPlanId={customer.lastPlanId} />}
       <SaleFields saleForm={saleForm} onClose={onClose} />
     </Sheet>
   );

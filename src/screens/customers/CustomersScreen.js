@@ -12,6 +12,9 @@ export default function CustomersScreen({ navigation, route }) {
   const isWide = useIsWide();
   const [openCustomerId, setOpenCustomerId] = useState(null);
   const { filter, tag } = route.params ?? {};
+  // A search overrides the filter, so it ends whenever a chip or another screen sets new route params.
+  const [search, setSearch] = useState({ text: '', params: route.params });
+  const searchText = search.params === route.params ? search.text : '';
 
   function openCustomer(customerId) {
     if (isWide) setOpenCustomerId(customerId);
@@ -25,6 +28,8 @@ export default function CustomersScreen({ navigation, route }) {
           filter={CUSTOMER_FILTERS.includes(filter) ? filter : 'all'}
           tag={tag}
           onFilterChange={(choice) => navigation.setParams({ filter: choice.filter, tag: choice.tag })}
+          searchText={searchText}
+          onSearchTextChange={(text) => setSearch({ text, params: route.params })}
           openCustomerId={isWide ? openCustomerId : null}
           onOpenCustomer={openCustomer}
         />

@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import * as fc from 'fast-check';
 import { EMPTY_CUSTOMER_DETAILS } from '../../../functions/domain/customers/details.js';
 import {
+  convertSearchToDetails,
   getDuplicateKeys,
   getSearchFields,
   getQueryKey,
@@ -83,4 +84,17 @@ describe('customer search', () => {
   it('gives a name the same duplicate key in any word order, case or accents', () => {
     assert.deepEqual(getDuplicateKeys({ name: 'MARQUEZ, Jose' }), getDuplicateKeys({ name: 'José Márquez' }));
   });
+});
+
+describe('convertSearchToDetails', () => {
+  const CASES = [
+    [' walt  McKay ', { name: 'Walt McKay' }],
+    ['(202) 555-0143', { phone: '(202) 555-0143' }],
+    ['walt@example.com', { email: 'walt@example.com' }],
+    ['', {}],
+  ];
+  for (const [text, expected] of CASES) {
+    it(`reads "${text}" as ${JSON.stringify(expected)}`, () =>
+      assert.deepEqual(convertSearchToDetails(text), { name: '', phone: '', email: '', ...expected }));
+  }
 });
