@@ -6,9 +6,9 @@ import SignInPrompt from '../components/accounts/SignInPrompt';
 import WelcomeView from '../components/accounts/WelcomeView';
 import { getTabRole, isTab } from '../constants/tabs';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useSessionQueries } from '../hooks/useSessionQueries';
 import { useSession } from '../stores/session';
 import { getQueryStatus } from '../utils/getQueryStatus';
-import { useSessionQueries } from './SessionQueriesContext';
 
 function OwnerGymState() {
   const isOnline = useIsOnline();

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import MessagingRuntime from '../components/messaging/MessagingRuntime';
 import OfflineSync from '../components/OfflineSync';
 import { isTab } from '../constants/tabs';
+import { SessionQueriesContext } from '../hooks/useSessionQueries';
 import { useSessionSync } from '../hooks/useSessionSync';
 import { useDirection, usePalette } from '../hooks/useTheme';
 import { useServices } from '../services/ServicesContext';
@@ -18,7 +19,6 @@ import { useSession } from '../stores/session';
 import { createLinking } from './createLinking';
 import RouteScreen from './RouteScreen';
 import { ROUTES } from './routes';
-import { SessionQueriesContext } from './SessionQueriesContext';
 import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();

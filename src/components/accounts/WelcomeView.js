@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, QueryState, Screen, SegmentedControl, Text } from '..';
 import { useCapabilities } from '../../hooks/useCapabilities';
-import { useSessionQueries } from '../../navigation/SessionQueriesContext';
+import { useSessionQueries } from '../../hooks/useSessionQueries';
 import { signInWithPhoneCode } from '../../services/backend/accounts';
 import { useSession } from '../../stores/session';
 import Logo from '../Logo';
