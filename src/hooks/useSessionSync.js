@@ -3,6 +3,7 @@ import { getOwnerGymQuery, getProfileQuery } from '../services/backend/accounts'
 import { clearAccountStorage } from '../services/device/accountStorage';
 import { clearCachedFiles } from '../services/device/files';
 import { useServices } from '../services/ServicesContext';
+import { clearSearchState } from '../stores/discover';
 import { usePreferences } from '../stores/preferences';
 import { clearAccountQueries, clearGymQueries } from '../stores/queryCache';
 import { useSession } from '../stores/session';
@@ -18,6 +19,7 @@ function useAuthSync(onSignedOut) {
         useSession.getState().setUser(userId);
         if (!previousUserId) return;
         onSignedOut();
+        clearSearchState();
         Promise.all([
           clearAccountQueries(previousUserId),
           clearAccountStorage(previousUserId),

@@ -1,4 +1,4 @@
-// Where and what the user searches for. It belongs to the device, so it survives a restart for guests too.
+// Where and what the user searches for. It survives a restart, for guests too, and signing out clears it.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -58,6 +58,10 @@ export const useDiscoverStore = create(
     },
   ),
 );
+
+export function clearSearchState() {
+  useDiscoverStore.setState({ ...useDiscoverStore.getInitialState(), isRestored: true });
+}
 
 /** Returns the position that distances are measured from, or null. */
 export function useSearchCentre() {

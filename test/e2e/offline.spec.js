@@ -71,7 +71,9 @@ test('signing out offline warns of unsent messages, clears the device and later 
 }) => {
   const { member } = await createMember(server);
   const readToken = async () => (await server.read('users', member.uid)).pushToken;
-  const page = await openApp(member, '/profile');
+  const page = await openApp(member, '/discover', AT_THE_GYM);
+  await expect.poll(() => readStorage(page)).toContain('lastNearbyGyms');
+  await openTab(page, 'Profile');
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
   await openTab(page, 'Messages');
   await page.getByRole('button', { name: 'Turn on' }).click();
@@ -88,7 +90,7 @@ test('signing out offline warns of unsent messages, clears the device and later 
   await page.getByRole('button', { name: 'Sign out' }).last().click();
   await expect
     .poll(() => readStorage(page))
-    .not.toMatch(new RegExp(`${member.uid}|Camila|padlock|Unsent text`));
+    .not.toMatch(new RegExp(`${member.uid}|Camila|padlock|Unsent text|${DEFAULT_GYM.lat}`));
 
   await page.context().setOffline(false);
   await expect.poll(readToken).toBeNull();
