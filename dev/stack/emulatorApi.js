@@ -10,8 +10,12 @@ export async function requestJson(portName, method, path, body) {
     headers: { authorization: 'Bearer owner', 'content-type': 'application/json', connection: 'close' },
     body: body && JSON.stringify(body),
   });
-  if (!response.ok)
-    throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
+  if (!response.ok) {
+    const { status } = response;
+    throw Object.assign(new Error(`${method} ${path} returned ${status}: ${await response.text()}`), {
+      status,
+    });
+  }
   return response.json();
 }
 
@@ -19,9 +23,19 @@ export function getDatabaseName(projectId) {
   return `projects/${projectId}/databases/(default)`;
 }
 
+// The emulator answers 499 when it notifies a listener whose process has exited, and then drops that listener.
+async function clearDocuments(projectId, remainingAttempts = 20) {
+  try {
+    await requestJson('firestore', 'DELETE', `/emulator/v1/${getDatabaseName(projectId)}/documents`);
+  } catch (error) {
+    if (error.status !== 499 || remainingAttempts === 0) throw error;
+    await clearDocuments(projectId, remainingAttempts - 1);
+  }
+}
+
 export async function clearProject(projectId) {
   await Promise.all([
-    requestJson('firestore', 'DELETE', `/emulator/v1/${getDatabaseName(projectId)}/documents`),
+    clearDocuments(projectId),
     requestJson('auth', 'DELETE', `/emulator/v1/projects/${projectId}/accounts`),
   ]);
 }

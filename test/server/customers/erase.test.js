@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
-import { Query } from 'firebase-admin/firestore';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { createImageBase64 } from '../../support/createImage.js';
 import { createTestServer } from '../../support/createTestServer.js';
 import { createCustomerGym } from './createCustomerGym.js';
@@ -86,8 +86,8 @@ describe('an erasure that is interrupted', () => {
   it('is completed by the job', async (t) => {
     const customerId = await gym.addCustomer('Ottoline Quarrington');
     await gym.call('addCustomerNote', { customerId, note: 'Asthma' });
-    // Only the clean-up after the transaction runs queries outside one.
-    t.mock.method(Query.prototype, 'get', () => Promise.reject(new Error('Injected query failure')));
+    // The clean-up after the transaction is the only part that commits batches.
+    t.mock.method(WriteBatch.prototype, 'commit', () => Promise.reject(new Error('Injected commit failure')));
     await assert.rejects(gym.call('eraseCustomer', { customerId }));
     t.mock.restoreAll();
     assert.deepEqual(await listCollectionsWithPersonalData(), ['customerEvents']);
