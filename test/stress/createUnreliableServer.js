@@ -16,7 +16,8 @@ const LOCK_TIMEOUT_MESSAGE = 'Transaction is invalid or closed';
 const COMMIT_FAULT_CODES = [GrpcStatus.UNAVAILABLE, GrpcStatus.DATA_LOSS];
 
 /** True for an injected fault or lock contention. Any other internal error is a defect. */
-export function isTransientError({ code, message }) {
+export function isTransientError({ code, message, errors }) {
+  if (errors) return errors.every(isTransientError);
   return (
     code === GrpcStatus.ABORTED ||
     [FAULT_MESSAGE, LOCK_TIMEOUT_MESSAGE].some((text) => message.includes(text))

@@ -1,5 +1,5 @@
 // `npm run stress [-- --short --seed N]`: concurrent operations with injected faults, then a check of the books.
-import { parseArgs } from 'node:util';
+import { inspect, parseArgs } from 'node:util';
 import pMap from 'p-map';
 import { acquireStack } from '../../dev/stack/acquireStack.js';
 import { addCleanup, exitWithError, runCommand } from '../../dev/stack/processes.js';
@@ -28,6 +28,8 @@ async function stressGym(workload) {
 }
 
 runCommand(async () => {
+  // A failure is an AggregateError of each gym's AggregateError.
+  inspect.defaultOptions.depth = 6;
   const { values: flags } = parseArgs({ options: OPTIONS });
   const { gymCount, workerCount, operationCount, timeoutMs } = flags.short ? SHORT_RUN : LONG_RUN;
   setTimeout(() => exitWithError(new Error(`The stress run exceeded timeoutMs=${timeoutMs}`)), timeoutMs);

@@ -58,7 +58,7 @@ export async function createPopulatedGym(server) {
     outreachId,
     transferCode,
     member: await addMember(server, gym, imageBase64),
-    pendingBuyer: await startCheckout(gym),
+    pendingBuyer: await startCheckout(gym, (await server.createUser({ displayName: 'Pat Pending' })).uid),
     debtor: await addDebtor(server, gym),
     frozenSale: await addChangedSale(gym, 'Fran Frozen', 'freezeMembership', {
       startDate: '2027-03-01',
