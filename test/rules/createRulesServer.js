@@ -3,7 +3,8 @@ import { ACCESS_TABLE } from './accessTable.js';
 
 /** Returns a test server that holds every document of the access table. */
 export async function createRulesServer() {
-  const server = await createTestServer();
+  // These queries only probe the rules, so they need no production index.
+  const server = await createTestServer({ recordsIndexUsage: false });
   await Promise.all(ACCESS_TABLE.map(({ path, data }) => server.db.doc(path).set(data)));
   return server;
 }

@@ -44,7 +44,12 @@ function createRecordingLogger() {
 }
 
 /** Starts the real server code on an empty project of its own. The caller must `close()` it. */
-export async function startIsolatedServer({ now = DEFAULT_TEST_INSTANT, environment, ports } = {}) {
+export async function startIsolatedServer({
+  now = DEFAULT_TEST_INSTANT,
+  environment,
+  ports,
+  recordsIndexUsage = true,
+} = {}) {
   const projectId = `demo-${randomBytes(8).toString('hex')}`;
   await loadRules(projectId);
 
@@ -80,7 +85,11 @@ export async function startIsolatedServer({ now = DEFAULT_TEST_INSTANT, environm
     },
     async close() {
       await Promise.all([...clientDbs.values()].map((db) => deleteApp(db.app)));
-      await Promise.all([httpServer.close(), server.db.terminate(), recordIndexUsage(projectId)]);
+      await Promise.all([
+        httpServer.close(),
+        server.db.terminate(),
+        recordsIndexUsage && recordIndexUsage(projectId),
+      ]);
       await clearProject(projectId);
     },
   };
