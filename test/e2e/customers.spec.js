@@ -25,7 +25,9 @@ test('check 10: an owner records a cash sale for a new customer in 3 taps', asyn
 
   await getButton(page, 'Add a customer').click();
   await expect(page.getByLabel('Name', { exact: true })).toBeFocused();
-  await page.keyboard.type('Dev Patel\n(202) 555-0143');
+  await page.keyboard.type('Dev Patel\n');
+  await expect(page.getByLabel('Phone', { exact: true })).toBeFocused();
+  await page.keyboard.type('(202) 555-0143');
   await page.getByRole('radio', { name: /Annual/ }).click();
   await getButton(page, 'Record sale').click();
 

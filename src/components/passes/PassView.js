@@ -46,7 +46,14 @@ export default function PassView({ membership, gymMemberships }) {
     <Screen
       title={t('passes.pass.title')}
       width="narrow"
-      actions={<IconButton icon="receipt-outline" label={t('passes.pass.receipts')} onPress={openReceipts} />}
+      actions={
+        <IconButton
+          icon="receipt-outline"
+          label={t('passes.pass.receipts')}
+          isDisabled={receipts.status === 'loading'}
+          onPress={openReceipts}
+        />
+      }
     >
       <PassCard membership={membership} today={today} />
       <PassHint membership={membership} today={today} />
