@@ -1,4 +1,5 @@
 import { toNestErrors } from '@hookform/resolvers';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeIssue } from '../../functions/domain/schemas';
@@ -6,7 +7,7 @@ import { translateError } from '../i18n/translateError';
 
 /** react-hook-form validated by a zod `schema`, with each field's error message already translated. */
 export function useZodForm(schema, options) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
 
   function resolveValues(values, _context, resolverOptions) {
     const result = schema.safeParse(values);
@@ -19,5 +20,12 @@ export function useZodForm(schema, options) {
     return { values: {}, errors: toNestErrors(errors, resolverOptions) };
   }
 
-  return useForm({ ...options, resolver: resolveValues });
+  const form = useForm({ ...options, resolver: resolveValues });
+
+  // Errors hold translated text, so a change of language has to validate again.
+  useEffect(() => {
+    if (form.formState.isSubmitted) form.trigger();
+  }, [form, i18n.language]);
+
+  return form;
 }
