@@ -20,7 +20,8 @@ export function waitUntilSettled(page) {
         document.fonts.status === 'loading' ||
         document.body.innerText.trim() === '' ||
         [...document.querySelectorAll('[aria-busy="true"], [role="progressbar"]:not([aria-valuenow])')].some(
-          (element) => element.checkVisibility(),
+          // A paged list keeps a spinner below the viewport for as long as it has more rows.
+          (element) => element.checkVisibility() && element.getBoundingClientRect().top < innerHeight,
         ) ||
         [...document.images].some((image) => !image.complete && image.loading !== 'lazy');
       let previousHtml;

@@ -15,16 +15,18 @@ function saveScreenshot(page, stop, variant) {
   return page.screenshot({ path: resolveFromRoot('screenshots', `${stop.id}-${variant}.png`) });
 }
 
+async function switchLanguage(page, language) {
+  await applyPreferences(page, { language });
+  await page.waitForFunction(
+    (expected) => globalThis.gymnookAutomation.activeLanguage.getState().language === expected,
+    language,
+  );
+}
+
 async function captureVariants(page, stop, { widths, themes, language }) {
   const problems = [];
   // The language changes after `open`, so that every stop can find its controls by their English names.
-  if (language) {
-    await applyPreferences(page, { language });
-    await page.waitForFunction(
-      (expected) => globalThis.gymnookAutomation.activeLanguage.getState().language === expected,
-      language,
-    );
-  }
+  if (language) await switchLanguage(page, language);
   for (const width of widths) {
     await page.setViewportSize(getViewport(width));
     for (const theme of themes) {
@@ -60,6 +62,11 @@ export async function visitStop({ browser, server, demo }, stop, variants) {
     if (typeof stop.user === 'string') {
       await page.waitForFunction(() => globalThis.gymnookAutomation.session.getState().profile);
       await waitUntilSettled(page);
+    }
+    // Downloads the language now, because `open` may go offline.
+    if (variants.language) {
+      await switchLanguage(page, variants.language);
+      await switchLanguage(page, 'en');
     }
     await stop.open?.(page, { server, demo });
     problems.push(...(await captureVariants(page, stop, variants)));
