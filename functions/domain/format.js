@@ -26,7 +26,8 @@ export function formatDate(date, language, style = 'medium') {
   // English dates put the day first and spell the month, which no reader can misread.
   const locale = language === 'en' ? 'en-GB' : getLocale(language);
   const formatter = getFormatter(Intl.DateTimeFormat, locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
-  return formatter.format(Date.parse(`${date}T12:00:00Z`));
+  // German abbreviates with a full stop ("22. Okt."), which the end of a sentence would double.
+  return formatter.format(Date.parse(`${date}T12:00:00Z`)).replace(/\.$/, '');
 }
 
 /** Formats an 'HH:mm' `time`. English omits the minutes of a whole hour ("11 PM"). */

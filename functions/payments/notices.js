@@ -2,6 +2,7 @@
 import { sendNotice } from '../deliveries/sendNotice.js';
 import { formatDate } from '../domain/format.js';
 import { formatMoney } from '../domain/money.js';
+import { isolateValue } from '../domain/textDirection.js';
 import { readDocument } from '../runtime/documents.js';
 
 function composeReceipt(payment, t, language) {
@@ -12,10 +13,10 @@ function composeReceipt(payment, t, language) {
   );
   const lines = [
     t('payments.receipt.heading', { receiptNumber, date }),
-    gymName,
-    gymAddress,
+    isolateValue(gymName, language),
+    isolateValue(gymAddress ?? '', language),
     '',
-    formatLine(planName, sale.priceMinor),
+    formatLine(isolateValue(planName, language), sale.priceMinor),
     ...(sale.joiningFeeMinor > 0 ? [formatLine(t('payments.receipt.joiningFee'), sale.joiningFeeMinor)] : []),
     formatLine(t('payments.receipt.paid'), payment.amountMinor),
     '',

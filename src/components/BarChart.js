@@ -9,10 +9,16 @@ const MAX_BAR_WIDTH = 32;
 const AXIS_HEIGHT = 20;
 const CHARACTER_WIDTH = 7;
 
+// The chart is laid out left to right, which would put an Arabic time's suffix before its digits.
+function isolateRightToLeft(text) {
+  return `\u2067${text}\u2069`;
+}
+
 export default function BarChart({ data, label, height = 96, style }) {
   const palette = usePalette();
   const { fontFamily, fontSize } = useTextStyle('small');
-  const bars = useDirection() === 'rtl' ? [...data].reverse() : data;
+  const isRightToLeft = useDirection() === 'rtl';
+  const bars = isRightToLeft ? [...data].reverse() : data;
   const [width, setWidth] = useState(0);
 
   const labelWidth = Math.max(0, ...bars.map((bar) => bar.label?.length ?? 0)) * CHARACTER_WIDTH;
@@ -51,7 +57,7 @@ export default function BarChart({ data, label, height = 96, style }) {
             fontFamily={fontFamily}
             fontSize={fontSize}
           >
-            {bar.label}
+            {isRightToLeft && bar.label ? isolateRightToLeft(bar.label) : bar.label}
           </SvgText>
         )}
       </G>

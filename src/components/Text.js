@@ -1,5 +1,6 @@
 // All text in the app: typeface, size, colour and direction come from the theme and the language.
 import { Text as NativeText, Platform } from 'react-native';
+import { isLeftToRightText } from '../../functions/domain/textDirection';
 import { getToneColor } from '../constants/theme';
 import { useScriptFonts } from '../hooks/useScriptFonts';
 import { useDirection, usePalette, useTextStyle } from '../hooks/useTheme';
@@ -24,6 +25,8 @@ export default function Text({
 }) {
   const palette = usePalette();
   const direction = useDirection();
+  // An address or a plan name also reaches the kit's titles and hints, which do not set `isUserText`.
+  const hasOwnDirection = isUserText || (direction === 'rtl' && isLeftToRightText(textProps.children));
   const fontStyle = useTextStyle(variant, weight);
   useScriptFonts(textProps.children);
   const textStyle = { color: getToneColor(palette, tone), textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1 };
@@ -31,9 +34,9 @@ export default function Text({
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      dir={isUserText ? undefined : direction}
+      dir={hasOwnDirection ? undefined : direction}
       maxFontSizeMultiplier={fontStyle.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
-      style={[fontStyle, textStyle, !isUserText && { writingDirection: direction }, style]}
+      style={[fontStyle, textStyle, !hasOwnDirection && { writingDirection: direction }, style]}
       {...textProps}
     />
   );

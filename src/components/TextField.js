@@ -43,8 +43,9 @@ export default function TextField({
   const palette = usePalette();
   const styles = useStyles(createStyles);
   const { fontFamily, fontSize } = useTextStyle('body');
+  const direction = useDirection();
   // Unlike Text, TextInput does not mirror its alignment.
-  const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
+  const textAlign = direction === 'rtl' ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const focusProps = useAutoFocus(ref, autoFocus);
@@ -69,6 +70,8 @@ export default function TextField({
           aria-invalid={Boolean(error)}
           accessibilityHint={error || hint}
           value={String(value ?? '')}
+          // Typed text sets its own direction, and the placeholder has the interface's.
+          dir={value ? undefined : direction}
           onChangeText={onChange}
           onFocus={handleFocus}
           onBlur={handleBlur}
@@ -109,14 +112,14 @@ const createStyles = (palette) => ({
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
-    paddingVertical: SPACING.gap,
+    paddingVertical: SPACING.xs,
     paddingStart: SPACING.md,
     paddingEnd: SPACING.gap,
     color: palette.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: { minHeight: 104, maxHeight: 220, paddingVertical: SPACING.gap, textAlignVertical: 'top' },
   leftToRight: { writingDirection: 'ltr' },
   disabled: { color: palette.textFaint },
   afterPrefix: { paddingStart: SPACING.sm },

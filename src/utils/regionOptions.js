@@ -2,17 +2,10 @@
 import { getAllTimezones, getCountry } from 'countries-and-timezones';
 import { countries } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
-import arabicNames from 'i18n-iso-countries/langs/ar.json';
-import germanNames from 'i18n-iso-countries/langs/de.json';
-import spanishNames from 'i18n-iso-countries/langs/es.json';
-import hindiNames from 'i18n-iso-countries/langs/hi.json';
-
-const COUNTRY_TRANSLATIONS = { ar: arabicNames, de: germanNames, es: spanishNames, hi: hindiNames };
+import { translateCountry } from '../i18n/translateCountry';
 
 function getCountryName(countryCode, language) {
-  // A translation is one name, or a list that starts with the usual one.
-  const [translatedName] = [COUNTRY_TRANSLATIONS[language]?.countries[countryCode]].flat();
-  return translatedName ?? countries[countryCode].name;
+  return translateCountry({ countryCode, countryName: countries[countryCode].name }, language);
 }
 
 export function getCountryCurrency(countryCode) {

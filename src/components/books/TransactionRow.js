@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, ListRow, Text } from '..';
 import { isPaid } from '../../../functions/domain/memberships/balance';
+import { isolateValue } from '../../../functions/domain/textDirection';
 import { useFormat } from '../../hooks/useFormat';
 import { STATE_TONES } from './transactionStyles';
 
 export default function TransactionRow({ transaction, today, isSelected, onPress }) {
   const { t } = useTranslation();
-  const { formatMoney, formatDate, formatClockTime } = useFormat();
+  const { language, formatMoney, formatDate, formatClockTime } = useFormat();
   const { amountMinor, refundedMinor, currency, date, createdAt, timeZone, method, state } = transaction;
 
   function describeTime() {
@@ -33,7 +34,7 @@ export default function TransactionRow({ transaction, today, isSelected, onPress
   return (
     <ListRow
       title={transaction.customerName ?? t('books.erasedCustomer')}
-      hint={`${planName}\n${t(`books.methods.${method}`)} · ${describeTime()}`}
+      hint={`${isolateValue(planName, language)}\n${t(`books.methods.${method}`)} · ${describeTime()}`}
       isUserText
       isSelected={isSelected}
       onPress={onPress}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { useFetch } from '../../hooks/useFetch';
+import { translateCountry } from '../../i18n/translateCountry';
 import { getPlaceSearchQuery } from '../../services/backend/discover';
 import { formatPlaceName, formatPlaceRegion } from '../../utils/formatPlace';
 import { ListRow, Notice, QueryState, RowGroup, SearchField, SectionHeader, SkeletonList, Text } from '..';
@@ -45,7 +46,7 @@ export function PlaceResults({ text, countryCode, maxCount, onSelect }) {
           {country && (
             <Notice
               tone="info"
-              message={t('discover.places.noPostcodes', { country: country.countryName })}
+              message={t('discover.places.noPostcodes', { country: translateCountry(country) })}
             />
           )}
           {!country && places.length === 0 && (

@@ -11,7 +11,7 @@ import {
 } from '../../../functions/domain/money';
 import { describeIssue } from '../../../functions/domain/schemas';
 import { MIN_TARGET } from '../../constants/theme';
-import { usePalette, useStyles } from '../../hooks/useTheme';
+import { useDirection, usePalette, useStyles } from '../../hooks/useTheme';
 import { translateError } from '../../i18n/translateError';
 import { Column, DirectionView, Row, SegmentedControl } from '..';
 import MoneyField from '../plans/MoneyField';
@@ -51,6 +51,7 @@ export default function PriceFilter({ gyms, currency, value, onChange }) {
   const { t, i18n } = useTranslation();
   const palette = usePalette();
   const styles = useStyles(createStyles);
+  const direction = useDirection();
   const unitMinor = 10 ** getCurrencyDecimals(currency);
   const formatAmount = (amountMinor) =>
     amountMinor % unitMinor === 0
@@ -92,21 +93,24 @@ export default function PriceFilter({ gyms, currency, value, onChange }) {
       />
       {prices.length > 0 && (
         // Screen readers and keyboards set the same value in the field below.
-        <DirectionView direction="ltr" aria-hidden>
+        <View aria-hidden>
           <PriceHistogram prices={prices} rangeMinor={rangeMinor} limitMinor={amount.data ?? Infinity} />
-          <Slider
-            key={rangeMinor}
-            maximumValue={rangeMinor}
-            step={unitMinor}
-            value={Math.min(value?.amountMinor ?? rangeMinor, rangeMinor)}
-            onValueChange={(amountMinor) => setText(formatSliderValue(amountMinor))}
-            onSlidingComplete={(amountMinor) => applyLimit(formatSliderValue(amountMinor), basis)}
-            minimumTrackTintColor={palette.accent}
-            maximumTrackTintColor={palette.lineStrong}
-            thumbTintColor={palette.accentText}
-            style={styles.slider}
-          />
-        </DirectionView>
+          <DirectionView direction="ltr">
+            <Slider
+              key={rangeMinor}
+              inverted={direction === 'rtl'}
+              maximumValue={rangeMinor}
+              step={unitMinor}
+              value={Math.min(value?.amountMinor ?? rangeMinor, rangeMinor)}
+              onValueChange={(amountMinor) => setText(formatSliderValue(amountMinor))}
+              onSlidingComplete={(amountMinor) => applyLimit(formatSliderValue(amountMinor), basis)}
+              minimumTrackTintColor={palette.accent}
+              maximumTrackTintColor={palette.lineStrong}
+              thumbTintColor={palette.accentText}
+              style={styles.slider}
+            />
+          </DirectionView>
+        </View>
       )}
       <MoneyField
         label={t('discover.filters.maxPriceField')}

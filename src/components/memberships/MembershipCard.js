@@ -15,6 +15,9 @@ import { SPACING } from '../../constants/theme';
 import { useMembershipText } from '../../hooks/useMembershipText';
 import MembershipBadge from './MembershipBadge';
 
+// Half of the card on a 360-point screen fits an icon and a label of this many characters.
+const MAX_ICON_LABEL_LENGTH = 8;
+
 function getUsedFraction(membership, today) {
   const { plan, visitsUsed, endDate } = membership;
   if (isPack(plan)) return visitsUsed / plan.visitLimit;
@@ -36,6 +39,7 @@ export default function MembershipCard({ membership, isLast, isExpiring, onActio
     if (membership.imported) return t('memberships.card.imported');
     return t('memberships.card.paid', { amount: formatAmount(paidMinor - refundedMinor) });
   }
+  const hasButtonIcons = t('memberships.actions.renew').length <= MAX_ICON_LABEL_LENGTH;
 
   return (
     <Card role="group" aria-label={plan.name}>
@@ -78,7 +82,7 @@ export default function MembershipCard({ membership, isLast, isExpiring, onActio
         {isLast && (
           <Button
             label={t('memberships.actions.renew')}
-            icon="refresh"
+            icon={hasButtonIcons && 'refresh'}
             isFlexible
             onPress={() => onAction('sell')}
           />
@@ -86,7 +90,7 @@ export default function MembershipCard({ membership, isLast, isExpiring, onActio
         {isFrozen && (
           <Button
             label={t('memberships.actions.resume')}
-            icon="play"
+            icon={hasButtonIcons && 'play'}
             variant="grey"
             isFlexible
             onPress={() => onAction('resume')}
@@ -95,7 +99,7 @@ export default function MembershipCard({ membership, isLast, isExpiring, onActio
         {!isFrozen && isAdjustable(membership, today) && (
           <Button
             label={t('memberships.actions.freeze')}
-            icon="snow"
+            icon={hasButtonIcons && 'snow'}
             variant="grey"
             isFlexible
             onPress={() => onAction('freeze')}

@@ -7,16 +7,19 @@ import { MAX_CAPTION_LENGTH } from '../../../functions/domain/photos/photoLimits
 import { RADII } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
+import { useDirection } from '../../hooks/useTheme';
 import GymPhoto from './GymPhoto';
 
 function PositionButtons({ index, reordering: { items, moveToIndex, isBusy } }) {
   const { t } = useTranslation();
   const isCover = index === 0;
+  // The photo grid runs left to right in every language, so these buttons undo the mirroring.
+  const isMirrored = useDirection() === 'rtl';
 
   return (
-    <Row>
+    <Row style={isMirrored && styles.reversed}>
       <IconButton
-        icon="arrow-back"
+        icon={isMirrored ? 'arrow-forward' : 'arrow-back'}
         label={t('photos.moveEarlier')}
         isDisabled={isBusy || isCover}
         onPress={() => moveToIndex(index, index - 1)}
@@ -31,7 +34,7 @@ function PositionButtons({ index, reordering: { items, moveToIndex, isBusy } }) 
         onPress={() => moveToIndex(index, 0)}
       />
       <IconButton
-        icon="arrow-forward"
+        icon={isMirrored ? 'arrow-back' : 'arrow-forward'}
         label={t('photos.moveLater')}
         isDisabled={isBusy || index === items.length - 1}
         onPress={() => moveToIndex(index, index + 1)}
@@ -109,4 +112,7 @@ export default function PhotoSheet({ photo, reordering, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADII.lg } });
+const styles = StyleSheet.create({
+  reversed: { flexDirection: 'row-reverse' },
+  photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADII.lg },
+});

@@ -1,3 +1,4 @@
+export { countries } from 'i18n-iso-countries/langs/de.json';
 export { default as accounts } from './accounts.json';
 export { default as books } from './books.json';
 export { default as common } from './common.json';
