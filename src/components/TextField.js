@@ -42,7 +42,7 @@ export default function TextField({
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useStyles(createStyles);
-  const { fontFamily, fontSize } = useTextStyle('body');
+  const { fontFamily, fontSize, lineHeight } = useTextStyle('body');
   const direction = useDirection();
   // Unlike Text, TextInput does not mirror its alignment.
   const textAlign = direction === 'rtl' ? 'right' : 'left';
@@ -85,6 +85,8 @@ export default function TextField({
             styles.input,
             { fontFamily, fontSize, textAlign },
             multiline && styles.multiline,
+            // The Arabic typeface's own line height is over twice its size.
+            multiline && direction === 'rtl' && { lineHeight },
             inputProps.inputMode === 'tel' && styles.leftToRight,
             prefix && styles.afterPrefix,
             isDisabled && styles.disabled,

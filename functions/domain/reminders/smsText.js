@@ -1,3 +1,5 @@
+import { startsRightToLeft } from '../textDirection.js';
+
 // The GSM 03.38 alphabet. An extension character takes two units; any other character forces UCS-2.
 const GSM_BASIC = /[A-Za-z\d\n\r !"#$%&'()*+,\-./:;<=>?@_£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà]/;
 const GSM_EXTENSION = /[\f^{}\\[~\]|€]/;
@@ -7,7 +9,9 @@ const UCS2_CAPACITY = { single: 70, multipart: 67 };
 
 /** An SMS has no sender name, so the gym's name leads the text. */
 export function composeSmsText({ senderName, text, footer }) {
-  return [`${senderName}: ${text}`, footer].filter(Boolean).join('\n');
+  // Phones take a message's direction from its first letter, which may belong to a Latin `senderName`.
+  const directionMark = startsRightToLeft(text) ? '\u200f' : '';
+  return [`${directionMark}${senderName}: ${text}`, footer].filter(Boolean).join('\n');
 }
 
 /** Returns `{ segmentCount, isUnicode }`. A two-unit character is never split between segments. */

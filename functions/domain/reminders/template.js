@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatDate } from '../format.js';
+import { isolateLeftToRight, startsRightToLeft } from '../textDirection.js';
 
 export const MAX_TEMPLATE_LENGTH = 480;
 export const PLACEHOLDERS = ['name', 'plan', 'endDate'];
@@ -38,7 +39,11 @@ export function getTemplateValues(customer, language) {
 
 /** Replaces the placeholders in one pass, so that braces inside `values` stay as they are. */
 export function renderTemplate(template, values) {
-  return template.replace(BRACED_TEXT, (text, name) => values[findPlaceholder(name)] ?? text);
+  const isRightToLeft = startsRightToLeft(template.replace(BRACED_TEXT, ''));
+  return template.replace(BRACED_TEXT, (text, name) => {
+    const value = values[findPlaceholder(name)] ?? text;
+    return isRightToLeft ? isolateLeftToRight(value) : value;
+  });
 }
 
 /** Replaces the `{ start, end }` selection of `template`, and returns `{ template, cursorIndex }`. */

@@ -2,7 +2,7 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { getComparedPriceMinor } from '../../../functions/domain/discover/gymFilters';
 import {
   createMoneyTextSchema,
@@ -52,6 +52,8 @@ export default function PriceFilter({ gyms, currency, value, onChange }) {
   const palette = usePalette();
   const styles = useStyles(createStyles);
   const direction = useDirection();
+  // `inverted` flips the whole slider on phones, but only its pointer input on the web.
+  const trackDirection = Platform.OS === 'web' ? direction : 'ltr';
   const unitMinor = 10 ** getCurrencyDecimals(currency);
   const formatAmount = (amountMinor) =>
     amountMinor % unitMinor === 0
@@ -95,7 +97,7 @@ export default function PriceFilter({ gyms, currency, value, onChange }) {
         // Screen readers and keyboards set the same value in the field below.
         <View aria-hidden>
           <PriceHistogram prices={prices} rangeMinor={rangeMinor} limitMinor={amount.data ?? Infinity} />
-          <DirectionView direction="ltr">
+          <DirectionView direction={trackDirection}>
             <Slider
               key={rangeMinor}
               inverted={direction === 'rtl'}

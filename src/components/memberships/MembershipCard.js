@@ -15,9 +15,6 @@ import { SPACING } from '../../constants/theme';
 import { useMembershipText } from '../../hooks/useMembershipText';
 import MembershipBadge from './MembershipBadge';
 
-// Half of the card on a 360-point screen fits an icon and a label of this many characters.
-const MAX_ICON_LABEL_LENGTH = 8;
-
 function getUsedFraction(membership, today) {
   const { plan, visitsUsed, endDate } = membership;
   if (isPack(plan)) return visitsUsed / plan.visitLimit;
@@ -39,7 +36,6 @@ export default function MembershipCard({ membership, isLast, isExpiring, onActio
     if (membership.imported) return t('memberships.card.imported');
     return t('memberships.card.paid', { amount: formatAmount(paidMinor - refundedMinor) });
   }
-  const hasButtonIcons = t('memberships.actions.renew').length <= MAX_ICON_LABEL_LENGTH;
 
   return (
     <Card role="group" aria-label={plan.name}>
@@ -82,7 +78,7 @@ export default function MembershipCard({ membership, isLast, isExpiring, onActio
         {isLast && (
           <Button
             label={t('memberships.actions.renew')}
-            icon={hasButtonIcons && 'refresh'}
+            icon="refresh"
             isFlexible
             onPress={() => onAction('sell')}
           />
@@ -90,7 +86,7 @@ export default function MembershipCard({ membership, isLast, isExpiring, onActio
         {isFrozen && (
           <Button
             label={t('memberships.actions.resume')}
-            icon={hasButtonIcons && 'play'}
+            icon="play"
             variant="grey"
             isFlexible
             onPress={() => onAction('resume')}
@@ -99,7 +95,7 @@ export default function MembershipCard({ membership, isLast, isExpiring, onActio
         {!isFrozen && isAdjustable(membership, today) && (
           <Button
             label={t('memberships.actions.freeze')}
-            icon={hasButtonIcons && 'snow'}
+            icon="snow"
             variant="grey"
             isFlexible
             onPress={() => onAction('freeze')}

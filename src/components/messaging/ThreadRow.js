@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Badge, Column, CountBadge, Icon, Row, Text, Touchable } from '..';
 import { BLOCKED_BY_FIELDS, UNREAD_FIELDS } from '../../../functions/domain/messaging/threads';
+import { isLeftToRightText, startsRightToLeft } from '../../../functions/domain/textDirection';
 import { SPACING } from '../../constants/theme';
 import { useLiveList } from '../../hooks/useLiveQuery';
 import { useStyles } from '../../hooks/useTheme';
@@ -11,7 +12,10 @@ import StandingBadge from '../customers/StandingBadge';
 
 function getPreview(t, thread, role) {
   const preview = thread.lastMessagePreview || (thread.lastMessageHasPhoto ? t('messaging.photo') : '');
-  return preview && thread.lastSenderRole === role ? t('messaging.ownPreview', { preview }) : preview;
+  if (!preview || thread.lastSenderRole !== role) return preview;
+  const ownPreview = t('messaging.ownPreview', { preview });
+  // The mark gives the line the message's direction, so that truncation removes its end and not its start.
+  return startsRightToLeft(ownPreview) && isLeftToRightText(preview) ? `\u200e${ownPreview}` : ownPreview;
 }
 
 function getTimeLabel(t, { queueStatus }, time, isUnread) {
