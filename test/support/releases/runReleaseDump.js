@@ -43,8 +43,8 @@ async function createDeviceStorage(browser, server, { gymId, member }) {
   await applyPreferences(page, { theme: 'light' });
   await page.goto(`/threads/${gymId}`);
   await waitUntilStored(page, member.messageId);
-  await context.setOffline(true);
   await page.getByRole('textbox', { name: 'Message' }).fill(QUEUED_TEXT);
+  await context.setOffline(true);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await page.getByText('sending', { exact: true }).waitFor();
   return expireIdToken(await readDeviceStorage(page));
