@@ -1,11 +1,11 @@
 // The providers around the root navigator. The entry point supplies `services`.
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DirectionView, FeedbackHost } from './src/components';
 import CrashBoundary from './src/components/CrashBoundary';
+import GestureRoot from './src/components/GestureRoot';
+import { KeyboardProvider } from './src/components/keyboardViews';
 import { useStartup } from './src/hooks/useStartup';
 import { useSystemAppearance } from './src/hooks/useSystemAppearance';
 import { usePalette, useStyles } from './src/hooks/useTheme';
@@ -21,7 +21,7 @@ export default function App({ services }) {
   if (!isReady) return null;
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
@@ -37,7 +37,7 @@ export default function App({ services }) {
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

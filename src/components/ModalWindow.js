@@ -1,11 +1,11 @@
 // A transparent native modal in the interface's direction. Android's back and Escape call `onRequestClose`.
 import { useEffect, useState } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useIsInOverlay } from '../stores/overlays';
 import { runAfterModalDismissal } from '../utils/runAfterModalDismissal';
 import DirectionView from './DirectionView';
+import GestureRoot from './GestureRoot';
 
 export default function ModalWindow({ label, isCovered = false, onRequestClose, children }) {
   const isNested = useIsInOverlay();
@@ -15,11 +15,11 @@ export default function ModalWindow({ label, isCovered = false, onRequestClose, 
 
   // A modal is a separate native root, which inherits neither gesture handling nor direction.
   const content = (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureRoot style={styles.fill}>
       <DirectionView onAccessibilityEscape={onRequestClose} style={styles.fill}>
         {children}
       </DirectionView>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 
   // When nested iOS modals close together, only the inner one is dismissed and the outer one blocks the app.

@@ -2,13 +2,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useRef } from 'react';
 import { Animated, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTHS, SPACING } from '../constants/theme';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useIsWide } from '../hooks/useIsWide';
 import { useStyles } from '../hooks/useTheme';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboardViews';
 import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
 

@@ -2,7 +2,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/theme';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
@@ -11,6 +10,7 @@ import { useIsWide } from '../hooks/useIsWide';
 import { useStyles } from '../hooks/useTheme';
 import Column from './Column';
 import IconButton from './IconButton';
+import { KeyboardAvoidingView } from './keyboardViews';
 import Row from './Row';
 import Text from './Text';
 import TextLink from './TextLink';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../constants/theme';
+import { useReducedMotion } from './useReducedMotion';
 
 /** Returns an Animated style that fades in and rises by `distance` on mount, unless motion is reduced. */
 export function useEntryAnimation(distance) {

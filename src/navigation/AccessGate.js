@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '../components';
 import CreateGymPrompt from '../components/accounts/CreateGymPrompt';
 import SignInPrompt from '../components/accounts/SignInPrompt';
-import WelcomeView from '../components/accounts/WelcomeView';
 import { getTabRole, isTab } from '../constants/tabs';
 import { useIsOnline } from '../hooks/useIsOnline';
+import DeferredScreen from './DeferredScreen';
 import { useSessionQueries } from '../hooks/useSessionQueries';
 import { useSession } from '../stores/session';
 import { getQueryStatus } from '../utils/getQueryStatus';
@@ -25,7 +25,7 @@ export default function AccessGate({ routeName, access, children }) {
   if (access === 'guest') return children;
 
   if (!profile && isTab(routeName)) return <SignInPrompt tabName={routeName} />;
-  if (!profile) return <WelcomeView isRequired targetRouteName={routeName} />;
+  if (!profile) return <DeferredScreen name="WelcomeView" isRequired targetRouteName={routeName} />;
 
   const lacksOwnerRole =
     isTab(routeName) && getTabRole(routeName) === 'owner' && !profile.roles.includes('owner');

@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getTabRole, isTab } from '../../src/constants/tabs';
+import deferredComponents from '../../src/deferredComponents';
 import { i18n } from '../../src/i18n';
 import { ROUTES } from '../../src/navigation/routes';
 import { fixture, renderApp } from './support/renderApp';
@@ -23,13 +24,17 @@ function selectLogin({ name, access }) {
   return isOwnerScreen ? fixture.logins.owner : fixture.logins.member;
 }
 
+function loadComponent(route) {
+  return route.component ?? deferredComponents[route.name]();
+}
+
 // Transpiling a screen blocks the event loop for long enough to break an idle connection, so it goes first.
-beforeAll(() => Promise.all(ROUTES.map((route) => route.load())));
+beforeAll(() => ROUTES.forEach(loadComponent));
 afterEach(() => console.error.mockRestore());
 
 test.each(ROUTES)('$name renders the demo data', async (route) => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { default: ScreenComponent } = await route.load();
+  const ScreenComponent = loadComponent(route);
   await renderApp(fillParameters(route.path), selectLogin(route));
 
   await waitFor(() => {

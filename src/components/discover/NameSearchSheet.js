@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { getDistanceKm } from '../../../functions/domain/discover/distance';
-import { getNameKey } from '../../../functions/domain/listings/publicListing';
+import { getNameKey } from '../../../functions/domain/listings/nameKeys';
 import { RADII } from '../../constants/theme';
 import { useFetch } from '../../hooks/useFetch';
 import { useOpenGym } from '../../hooks/useGym';

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/theme';
+import { STEP_SCALE } from '../../constants/zoom';
+import { useDeferredComponent } from '../../hooks/useDeferredComponent';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useStyles } from '../../hooks/useTheme';
 import { DirectionView, IconButton, Overlay, Row, Text, Touchable } from '..';
 import GymPhoto from '../photos/GymPhoto';
 import PhotoPager from './PhotoPager';
-import ZoomableView, { STEP_SCALE } from './ZoomableView';
 
 const THUMBNAIL_SIZE = 56;
 const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
@@ -29,6 +30,15 @@ function useArrowKeys(onStep) {
     document.addEventListener('keydown', handleKeyDown);
     return () => document.removeEventListener('keydown', handleKeyDown);
   }, []);
+}
+
+// Zooms by button alone, until the gesture code has loaded.
+function ScaledView({ size, scale, children }) {
+  return (
+    <View style={[size, { overflow: 'hidden' }]}>
+      <View style={{ transform: [{ scale }] }}>{children}</View>
+    </View>
+  );
 }
 
 function Thumbnails({ photos, index, renderPhoto, onSelect }) {
@@ -68,6 +78,7 @@ export default function PhotoGallery({ photos, initialIndex = 0, renderPhoto = r
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const ZoomableView = useDeferredComponent('ZoomableView').Component ?? ScaledView;
   const [view, setView] = useState({ index: initialIndex, scale: 1 });
   // The owner may remove a photo while the gallery is open.
   const index = Math.min(view.index, photos.length - 1);

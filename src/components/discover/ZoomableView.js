@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-
-export const STEP_SCALE = 2.5;
-const MAX_SCALE = 4;
+import { MAX_SCALE, STEP_SCALE } from '../../constants/zoom';
 
 /** Limits `offset` so that the edge of a photo `photoLength` long never moves inside the frame. */
 function clampOffset(offset, photoLength, frameLength) {

@@ -1,21 +1,6 @@
 export default [
-  {
-    name: 'Transactions',
-    path: 'transactions',
-    access: 'owner',
-    load: () => import('../../screens/books/TransactionsScreen'),
-  },
-  {
-    name: 'TransactionDetail',
-    path: 'transactions/:transactionId',
-    access: 'owner',
-    load: () => import('../../screens/books/TransactionDetailScreen'),
-  },
-  {
-    name: 'ImportCustomers',
-    path: 'import',
-    access: 'owner',
-    load: () => import('../../screens/books/ImportCustomersScreen'),
-  },
-  { name: 'Export', path: 'export', access: 'owner', load: () => import('../../screens/books/ExportScreen') },
+  { name: 'Transactions', path: 'transactions', access: 'owner' },
+  { name: 'TransactionDetail', path: 'transactions/:transactionId', access: 'owner' },
+  { name: 'ImportCustomers', path: 'import', access: 'owner' },
+  { name: 'Export', path: 'export', access: 'owner' },
 ];

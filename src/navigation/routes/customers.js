@@ -1,14 +1,4 @@
 export default [
-  {
-    name: 'Customers',
-    path: 'customers',
-    access: 'owner',
-    load: () => import('../../screens/customers/CustomersScreen'),
-  },
-  {
-    name: 'Customer',
-    path: 'customers/:customerId',
-    access: 'owner',
-    load: () => import('../../screens/customers/CustomerScreen'),
-  },
+  { name: 'Customers', path: 'customers', access: 'owner' },
+  { name: 'Customer', path: 'customers/:customerId', access: 'owner' },
 ];

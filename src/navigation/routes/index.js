@@ -1,4 +1,5 @@
-// Every screen, as { name, path, access: 'guest' | 'user' | 'owner', load }. `load` splits the web bundle.
+// Every screen, as { name, path, access: 'guest' | 'user' | 'owner' }.
+// A guest's entry screens have a `component`. The others are listed in src/deferredComponents.js.
 import accounts from './accounts';
 import books from './books';
 import customers from './customers';

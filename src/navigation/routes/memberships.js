@@ -1,8 +1,1 @@
-export default [
-  {
-    name: 'Receipt',
-    path: 'receipts/:transactionId',
-    access: 'user',
-    load: () => import('../../screens/memberships/ReceiptScreen'),
-  },
-];
+export default [{ name: 'Receipt', path: 'receipts/:transactionId', access: 'user' }];

@@ -1,5 +1,5 @@
 // Gyms near the user or a chosen place, on a map and in a list.
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Column, Screen } from '../../components';
@@ -31,12 +31,6 @@ export default function DiscoverScreen() {
   const [sheet, setSheet] = useState(null);
   const [isMapExpanded, setIsMapExpanded] = useFullScreenMode();
   useLocationUpdates();
-
-  // In a browser, Gym Detail's code is a separate download, which a tap on a card should not wait for.
-  const hasResults = Boolean(results.stopReason);
-  useEffect(() => {
-    if (hasResults) import('./GymDetailScreen').catch(console.error);
-  }, [hasResults]);
 
   const closeSheet = () => setSheet(null);
   const openPlaces = () => setSheet({ name: 'places' });

@@ -2,12 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { createContactSchema, listingSchema } from '../../../functions/domain/listings/listingSchema.js';
 import { listStrengthChecks } from '../../../functions/domain/listings/listingStrength.js';
-import {
-  buildPublicListing,
-  getNameKey,
-  hasUnappliedChanges,
-  listNameKeys,
-} from '../../../functions/domain/listings/publicListing.js';
+import { buildPublicListing, hasUnappliedChanges } from '../../../functions/domain/listings/publicListing.js';
+import { getNameKey, listNameKeys } from '../../../functions/domain/listings/nameKeys.js';
 
 const DRAFT = listingSchema.parse({
   name: 'Foundry',

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { sortByDistance } from '../../../functions/domain/discover/distance.js';
-import { getNameKey } from '../../../functions/domain/listings/publicListing.js';
+import { getNameKey } from '../../../functions/domain/listings/nameKeys.js';
 import { createBackend } from '../../../src/services/backend/createBackend.js';
 import { createGymSearch } from '../../../src/services/backend/createGymSearch.js';
 import {
