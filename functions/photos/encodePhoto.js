@@ -12,7 +12,7 @@ const MAX_FILE_BYTES = 700_000;
 // `qualities` are tried in order until the file fits.
 export const PHOTO_SIZES = {
   full: { format: 'jpeg', maxEdge: MAX_PHOTO_EDGE, qualities: [82, 70, 60, 45, 30, 15] },
-  card: { format: 'webp', maxEdge: 640, qualities: [65] },
+  card: { format: 'webp', maxEdge: 640, qualities: [60] },
 };
 
 function rejectAsNonImage() {
