@@ -14,6 +14,9 @@ import MessageBubble from './MessageBubble';
 
 // A new message scrolls the list only if the reader is near the newest one.
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+// FlatList never unmounts its initial rows, and by default keeps 21 screens of rows mounted.
+const INITIAL_ROW_COUNT = 10;
+const MOUNTED_SCREEN_COUNT = 3;
 
 function renderFullPhoto({ id, thumbhash }, imageProps) {
   return <PrivatePhoto photoId={id} size="full" thumbhash={thumbhash} {...imageProps} />;
@@ -80,7 +83,8 @@ export default function MessageList({ query, messages, role, onReport }) {
         data={rows}
         renderItem={renderRow}
         keyExtractor={({ message }) => message.id}
-        initialNumToRender={20}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={MOUNTED_SCREEN_COUNT}
         onEndReached={query.hasMore ? query.loadMore : undefined}
         onEndReachedThreshold={0.3}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
