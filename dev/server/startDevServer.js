@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import cors from 'cors';
 import express from 'express';
 import { createServerClient } from '../stack/createServerClient.js';
@@ -22,6 +23,10 @@ export async function startDevServer(stack, { webDirectory, onMessage } = {}) {
   app.use(createControlRouter(stack, server));
   await mountRouters(app, server);
   if (webDirectory) {
+    // These directories' file names contain a content hash.
+    for (const name of ['_expo', 'assets']) {
+      app.use(`/${name}`, express.static(join(webDirectory, name), { immutable: true, maxAge: '1y' }));
+    }
     app.use(express.static(webDirectory));
     app.get('/*screenPath', (_request, response) => response.sendFile('index.html', { root: webDirectory }));
   }
