@@ -2,12 +2,13 @@
 import { useEffect } from 'react';
 import { useLiveList } from '../hooks/useLiveQuery';
 import { useMemberMemberships } from '../hooks/useMemberMemberships';
-import { getGymQuery, getSavedGymsQuery } from '../services/backend/discover';
+import { getGymQuery, getPublicPlansQuery, getSavedGymsQuery } from '../services/backend/discover';
 import { getMessagesQuery, getThreadQuery, getThreadsQuery } from '../services/backend/messaging';
 import { useServices } from '../services/ServicesContext';
 import { getQueryKey, queryClient } from '../stores/queryCache';
 
 const PREFETCHED_THREAD_COUNT = 5;
+const PREFETCHED_GYM_COUNT = 10;
 
 // A mounted screen's listener owns its cache entry, which may hold more than the first page.
 function prefetchUnlessObserved(options) {
@@ -41,12 +42,18 @@ function useSavedGymSync(userId) {
 
   useEffect(() => {
     if (!isLive) return;
-    for (const { gymId } of savedGyms) {
-      const descriptor = getGymQuery(gymId);
+    // With an infinite staleTime only missing copies are read; the screens that show them refresh them.
+    for (const { gymId } of savedGyms.slice(0, PREFETCHED_GYM_COUNT)) {
+      const gymQuery = getGymQuery(gymId);
+      const plansQuery = getPublicPlansQuery(gymId);
       prefetchUnlessObserved({
-        queryKey: getQueryKey(userId, descriptor),
-        queryFn: () => backend.fetchDocument(descriptor.build(backend.db)),
-        // A gym that is already stored is refreshed by the screens that show it.
+        queryKey: getQueryKey(userId, gymQuery),
+        queryFn: () => backend.fetchDocument(gymQuery.build(backend.db)),
+        staleTime: Infinity,
+      });
+      prefetchUnlessObserved({
+        queryKey: getQueryKey(userId, plansQuery),
+        queryFn: () => backend.fetchFirstPage(plansQuery.build(backend.db), plansQuery.pageSize),
         staleTime: Infinity,
       });
     }

@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import { serializeWithinBudget } from './serializeWithinBudget';
+import { useSession } from './session';
 
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { retry: false, networkMode: 'always', refetchOnWindowFocus: false } },
@@ -16,13 +17,17 @@ const persister = createAsyncStoragePersister({
   serialize: serializeWithinBudget,
 });
 
+// Each removal from the cache triggers a save, which must not store a signed-out account's other queries.
+function shouldDehydrateQuery({ queryKey: [storageType, userId], state }) {
+  const isPublicOrOwn = userId === null || userId === useSession.getState().userId;
+  return storageType === 'stored' && isPublicOrOwn && state.data !== undefined;
+}
+
 const persistOptions = {
   queryClient,
   persister,
   maxAge: Infinity,
-  dehydrateOptions: {
-    shouldDehydrateQuery: ({ queryKey, state }) => queryKey[0] === 'stored' && state.data !== undefined,
-  },
+  dehydrateOptions: { shouldDehydrateQuery },
 };
 
 /** Returns the cache key of a query descriptor. Including `userId` keeps each account's copy apart. */
@@ -36,8 +41,11 @@ export async function restoreQueryCache() {
   persistQueryClientSubscribe(persistOptions);
 }
 
+/** Also removes the stored public queries, which show where the user searched. */
 export async function clearAccountQueries(userId) {
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1] === userId });
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => queryKey[0] === 'stored' || queryKey[1] === userId,
+  });
   await persister.removeClient();
 }
 

@@ -51,7 +51,13 @@ test('gyms, saved gyms, threads, memberships and the pass are readable after an 
   const page = await openApp(member, '/discover', AT_THE_GYM);
   // No other tab is opened while online.
   await page.getByRole('button', { name: 'Save Foundry Strength' }).click();
-  for (const storedText of ['lastNearbyGyms', 'savedAt', membershipId, 'Do you have lockers?']) {
+  for (const storedText of [
+    'lastNearbyGyms',
+    'savedAt',
+    'publicPlans',
+    membershipId,
+    'Do you have lockers?',
+  ]) {
     await expect.poll(() => readStorage(page)).toContain(storedText);
   }
 
