@@ -50,6 +50,18 @@ test('the role switch changes the tab set', async ({ server, openApp }) => {
   await expect(page.getByRole('tab', { name: 'Discover' })).toBeHidden();
 });
 
+test("a failed read of the owner's gym can be retried", async ({ server, openApp }) => {
+  const { gymId, owner } = await server.createGym({ hasPhoto: false, isPublished: false });
+  const gymReference = server.db.collection('gyms').doc(gymId);
+  await gymReference.update({ ownerId: 'anotherOwner' });
+  const page = await openApp(owner, '/plans');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+
+  await gymReference.update({ ownerId: owner.uid });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Monthly').first()).toBeVisible();
+});
+
 test('a changed password signs in', async ({ server, openApp }) => {
   const member = await server.createUser();
   const page = await openApp(member, '/profile');

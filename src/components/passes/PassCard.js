@@ -40,10 +40,10 @@ export default function PassCard({ membership, today }) {
     >
       <Row>
         <Column gap={0} isFlexible>
-          <Text variant="title" tone="onMedia" isUserText>
+          <Text variant="title" tone="onMedia" isUserText numberOfLines={2}>
             {membership.gymName}
           </Text>
-          <Text tone="onMedia" isUserText>
+          <Text tone="onMedia" isUserText numberOfLines={2}>
             {membership.plan.name}
           </Text>
         </Column>

@@ -5,6 +5,7 @@ import { addDays } from '../../../functions/domain/calendar';
 import { canBuyOnline } from '../../../functions/domain/listings/plans';
 import { isOpen } from '../../../functions/domain/memberships/membershipState';
 import { getDefaultStartDate } from '../../../functions/domain/memberships/sale';
+import { EXPIRING_WITHIN_DAYS } from '../../../functions/domain/memberships/standing';
 import { summarizeMemberships } from '../../../functions/domain/memberships/summary';
 import { MAX_START_DELAY_DAYS } from '../../../functions/domain/payments/checkoutWindow';
 import { useCapabilities } from '../../hooks/useCapabilities';
@@ -32,7 +33,16 @@ export default function RenewalOffer({ gym, membership, gymMemberships, today })
 
   if (canRenewOnline && isDue) {
     const openCheckout = () => openScreen('Checkout', { gymId: gym.id, planId: plan.id });
-    return <Button label={t('memberships.actions.renew')} icon="refresh" onPress={openCheckout} />;
+    const isUrgent =
+      membership.startDate < today && membership.endDate <= addDays(today, EXPIRING_WITHIN_DAYS);
+    return (
+      <Button
+        label={t('memberships.actions.renew')}
+        icon="refresh"
+        variant={isUrgent ? 'filled' : 'grey'}
+        onPress={openCheckout}
+      />
+    );
   }
   if (!canRenewOnline && !isDue) return null;
   return (

@@ -7,6 +7,8 @@ import { useFetch } from '../../hooks/useFetch';
 import { translateError } from '../../i18n/translateError';
 import { getTransferPreviewQuery } from '../../services/backend/accounts';
 
+const TRANSFER_REFUSALS = ['transfer_expired', 'transfer_recipient_has_gym'];
+
 export default function AcceptTransferScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { code } = route.params;
@@ -34,7 +36,7 @@ export default function AcceptTransferScreen({ navigation, route }) {
 
   return (
     <Screen title={t('accounts.transfer.acceptTitle')} width="narrow" footer={footer}>
-      {preview.status === 'error' ? (
+      {TRANSFER_REFUSALS.includes(preview.error?.reason) ? (
         <EmptyState
           icon="link-outline"
           title={t('accounts.transfer.link')}

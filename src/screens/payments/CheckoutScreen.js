@@ -41,7 +41,7 @@ export default function CheckoutScreen({ navigation, route }) {
     !payment?.paidAt
   ) {
     return (
-      <Screen title={t('payments.checkout.title')}>
+      <Screen title={t('payments.checkout.title')} width="narrow">
         <EmptyState
           icon="calendar-outline"
           title={t('payments.checkout.unavailable')}
