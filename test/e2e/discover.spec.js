@@ -158,13 +158,13 @@ test('results, an opened gym and saved gyms are readable after a restart without
   server,
   openApp,
 }) => {
-  await createThreeGyms(server);
+  const { planId } = await createThreeGyms(server);
   const page = await openApp(await server.createUser(), '/discover', IN_AUSTIN);
   await getButton(page, 'Save Juniper Yoga').click();
   await getCard(page, 'Foundry Strength').click();
   await expect
     .poll(() => page.evaluate(() => localStorage.getItem('gymnook.queries')))
-    .toContain('publicPlans');
+    .toContain(`"id":"${planId}"`);
 
   await page.context().route(FIRESTORE_URL, (route) => route.abort());
   await page.goto('/discover');
