@@ -1,5 +1,5 @@
 // Live Firestore data: the stored copy first, then the listener.
-// A descriptor is { key, build(db), persist?, pageSize? }; a null descriptor reads nothing.
+// A descriptor is { key, build(db), persist?, pageSize?, isReadableWhenMissing? }; a null descriptor reads nothing.
 import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '../services/ServicesContext';
@@ -53,7 +53,9 @@ export function useLiveDocument(descriptor) {
       ...observer,
       // The rules deny a missing or withdrawn document, and its stored copy must go too.
       onError: (failure) =>
-        failure.reason === 'permission_denied' ? observer.onData(null) : observer.onError(failure),
+        failure.reason === 'permission_denied' && !descriptor.isReadableWhenMissing
+          ? observer.onData(null)
+          : observer.onError(failure),
     }),
   );
   return { data: data ?? null, status: getQueryStatus({ data, error, isOnline }), error, isLive, retry };

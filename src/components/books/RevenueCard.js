@@ -100,6 +100,7 @@ export default function RevenueCard({ today, allTimeQuery }) {
         />
       </Row>
       <QueryState
+        isInline
         query={hasTotals(query) ? { status: 'ready' } : query}
         skeleton={<Skeleton height={CHART_HEIGHT} />}
       >

@@ -85,7 +85,7 @@ export default function TakingsBreakdown({ range, rangeLabel, allTimeQuery }) {
         {planAmounts.length > 0 && (
           <>
             <SectionHeader title={t('books.breakdown.byPlan', { range: rangeLabel })} />
-            <QueryState query={plansQuery} skeleton={<Skeleton height={120} />}>
+            <QueryState isInline query={plansQuery} skeleton={<Skeleton height={120} />}>
               {(plans) => renderPlans(planAmounts, plans)}
             </QueryState>
           </>
@@ -97,7 +97,7 @@ export default function TakingsBreakdown({ range, rangeLabel, allTimeQuery }) {
   return (
     <>
       <SectionHeader title={t('books.breakdown.byMethod', { range: rangeLabel })} />
-      <QueryState query={totalsQuery} skeleton={<Skeleton height={220} />}>
+      <QueryState isInline query={totalsQuery} skeleton={<Skeleton height={220} />}>
         {renderTotals}
       </QueryState>
     </>

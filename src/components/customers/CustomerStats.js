@@ -18,7 +18,10 @@ export default function CustomerStats({ customer }) {
 
   return (
     <Row align="stretch">
-      <StatTile value={recentVisitCount ?? '–'} label={t('customers.record.recentVisits')} />
+      <StatTile
+        value={recentVisitCount ?? '–'}
+        label={t('customers.record.recentVisits', { count: recentVisitCount ?? 0 })}
+      />
       <StatTile value={formatAmount(customer.paidMinor)} label={t('customers.record.paid')} />
       <StatTile
         value={formatAmount(customer.owedMinor)}

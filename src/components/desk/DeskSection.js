@@ -10,7 +10,7 @@ export default function DeskSection({ title, action, query, emptyMessage, render
           <Text tone="secondary">{emptyMessage}</Text>
         </Card>
       ) : (
-        <QueryState query={query} skeleton={<SkeletonList rowCount={2} />}>
+        <QueryState isInline query={query} skeleton={<SkeletonList rowCount={2} />}>
           <RowGroup>{query.data.map(renderRow)}</RowGroup>
         </QueryState>
       )}

@@ -58,7 +58,7 @@ export default function VisitHistory({ scope, renderVisitControl }) {
           onSelect={setPressedDate}
         />
       </Card>
-      <QueryState query={query} skeleton={null}>
+      <QueryState isInline query={query} skeleton={null}>
         <RowGroup>
           {query.data
             .filter(({ date }) => date === selectedDate)

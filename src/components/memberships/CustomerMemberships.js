@@ -41,6 +41,7 @@ export default function CustomerMemberships({ customer }) {
         <BalanceCard owedMinor={customer.owedMinor} onAction={(name) => setSheet({ name })} />
       )}
       <QueryState
+        isInline
         query={query.status === 'empty' ? { ...query, status: 'ready' } : query}
         skeleton={<Skeleton height={160} radius={RADII.lg} />}
       >

@@ -47,7 +47,7 @@ export default function OperationSheet({
   const footer = (
     <>
       {isOnline && (
-        <QueryState query={accountQuery} skeleton={<Skeleton height={44} radius={RADII.md} />}>
+        <QueryState isInline query={accountQuery} skeleton={<Skeleton height={44} radius={RADII.md} />}>
           <ChangePreview preview={preview} />
         </QueryState>
       )}

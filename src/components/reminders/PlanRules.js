@@ -57,7 +57,7 @@ export default function PlanRules({ plan, onEdit }) {
         title={isArchived ? t('reminders.rules.archivedPlan', { planName: plan.name }) : plan.name}
         action={rules.length < MAX_RULES_PER_PLAN && addAction}
       />
-      <QueryState query={query} skeleton={<Skeleton height={72} radius={RADII.lg} />}>
+      <QueryState isInline query={query} skeleton={<Skeleton height={72} radius={RADII.lg} />}>
         <RowGroup>
           {rules.map((rule) => (
             <RuleRow key={rule.id} rule={rule} onPress={() => onEdit({ plan, rule })} />

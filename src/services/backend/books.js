@@ -10,6 +10,8 @@ export function getTotalsQuery(gymId, period) {
   return {
     key: ['gymTotals', gymId, period],
     build: (db) => doc(db, 'gymTotals', getTotalsId(gymId, period)),
+    // A missing document means zero takings, so a denied read must be an error instead.
+    isReadableWhenMissing: true,
   };
 }
 
