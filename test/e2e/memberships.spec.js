@@ -46,6 +46,18 @@ test('an owner freezes in 3 taps, and sees the new end date first', async ({ ser
   await expect(page.getByRole('group', { name: 'Monthly' })).toContainText('Frozen 1 Mar – 14 Mar');
 });
 
+test('a sheet keeps its input when the record changes to two columns', async ({ server, openApp }) => {
+  const { gym, path } = await createMarchCustomer(server);
+  const page = await openApp(gym.owner, path);
+  await getButton(page, 'Freeze').click();
+  await page.getByLabel('Reason').fill('Knee surgery');
+
+  await page.setViewportSize({ width: 1024, height: 768 });
+
+  await expect(page.getByText('Visits', { exact: true })).toHaveCount(0);
+  await expect(page.getByLabel('Reason')).toHaveValue('Knee surgery');
+});
+
 test('an owner sells at a discount, takes part now and the rest later', async ({ server, openApp }) => {
   const gymOptions = { gym: { timeZone: 'Australia/Sydney' } };
   const { gym, path } = await createMarchCustomer(server, { gymOptions });

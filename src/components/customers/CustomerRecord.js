@@ -7,11 +7,13 @@ import { SPACING } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import VisitCalendar from '../desk/VisitCalendar';
 import CustomerMemberships from '../memberships/CustomerMemberships';
+import MembershipSheets from '../memberships/MembershipSheets';
 import CustomerHeading from './CustomerHeading';
 import CustomerRecordMenu from './CustomerRecordMenu';
 import CustomerSections from './CustomerSections';
 import CustomerStats from './CustomerStats';
 import EditCustomerSheet from './EditCustomerSheet';
+import NoteSheet from './NoteSheet';
 
 const TWO_COLUMN_WIDTH = 660;
 
@@ -21,7 +23,11 @@ export default function CustomerRecord({ customer, isEmbedded, onReplace, onLeav
   const isWide = useIsWide();
   const [hasTwoColumns, setHasTwoColumns] = useState(isWide);
   const [isEditing, setIsEditing] = useState(false);
+  // Held above the columns, which remount when the device rotates, so that an open sheet keeps its input.
+  const [membershipSheet, setMembershipSheet] = useState(null);
+  const [isAddingNote, setIsAddingNote] = useState(false);
   const startEditing = () => setIsEditing(true);
+  const startNote = () => setIsAddingNote(true);
 
   function handleLayout(event) {
     const { width } = event.nativeEvent.layout;
@@ -38,7 +44,7 @@ export default function CustomerRecord({ customer, isEmbedded, onReplace, onLeav
   const heading = <CustomerHeading customer={customer} actions={isEmbedded && actions} />;
   const summary = (
     <>
-      <CustomerMemberships customer={customer} />
+      <CustomerMemberships customer={customer} onOpenSheet={setMembershipSheet} />
       <CustomerStats customer={customer} />
     </>
   );
@@ -61,6 +67,7 @@ export default function CustomerRecord({ customer, isEmbedded, onReplace, onLeav
                   customer={customer}
                   sections={['history', 'details']}
                   onEdit={startEditing}
+                  onAddNote={startNote}
                 />
               </View>
             </Row>
@@ -70,12 +77,17 @@ export default function CustomerRecord({ customer, isEmbedded, onReplace, onLeav
             customer={customer}
             sections={['history', 'visits', 'details']}
             onEdit={startEditing}
+            onAddNote={startNote}
           >
             {heading}
             {summary}
           </CustomerSections>
         )}
       </View>
+      {membershipSheet && (
+        <MembershipSheets customer={customer} sheet={membershipSheet} onChange={setMembershipSheet} />
+      )}
+      {isAddingNote && <NoteSheet customer={customer} onClose={() => setIsAddingNote(false)} />}
       {isEditing && <EditCustomerSheet customer={customer} onClose={() => setIsEditing(false)} />}
     </Screen>
   );

@@ -7,16 +7,14 @@ import { getCustomerEventsQuery } from '../../services/backend/customers';
 import VisitCalendar from '../desk/VisitCalendar';
 import CustomerDetails from './CustomerDetails';
 import CustomerEventRow from './CustomerEventRow';
-import NoteSheet from './NoteSheet';
 
 const NO_ROWS = { status: 'empty', data: [] };
 
-export default function CustomerSections({ customer, sections, onEdit, children }) {
+export default function CustomerSections({ customer, sections, onEdit, onAddNote, children }) {
   const { t } = useTranslation();
   const [hidesCheckIns, setHidesCheckIns] = useState(false);
   const events = useLiveList(getCustomerEventsQuery(customer, { hidesCheckIns }));
   const [section, setSection] = useState('history');
-  const [isAddingNote, setIsAddingNote] = useState(false);
   const options = sections.map((value) => ({ value, label: t(`customers.record.${value}`) }));
 
   const header = (
@@ -30,7 +28,7 @@ export default function CustomerSections({ customer, sections, onEdit, children 
       />
       {section === 'history' && (
         <ChipRow isWrapping>
-          <Chip icon="add" label={t('customers.note.add')} onPress={() => setIsAddingNote(true)} />
+          <Chip icon="add" label={t('customers.note.add')} onPress={onAddNote} />
           {customer.visitCount > 0 && (
             <Chip
               icon="eye-off-outline"
@@ -47,14 +45,11 @@ export default function CustomerSections({ customer, sections, onEdit, children 
   );
 
   return (
-    <>
-      <PagedList
-        isGrouped
-        query={section === 'history' ? events : NO_ROWS}
-        header={header}
-        renderItem={({ item }) => <CustomerEventRow event={item} />}
-      />
-      {isAddingNote && <NoteSheet customer={customer} onClose={() => setIsAddingNote(false)} />}
-    </>
+    <PagedList
+      isGrouped
+      query={section === 'history' ? events : NO_ROWS}
+      header={header}
+      renderItem={({ item }) => <CustomerEventRow event={item} />}
+    />
   );
 }

@@ -12,14 +12,13 @@ import { useMembershipText } from '../../hooks/useMembershipText';
 import { getCustomerMembershipsQuery } from '../../services/backend/memberships';
 import BalanceCard from './BalanceCard';
 import MembershipCard from './MembershipCard';
-import MembershipSheets from './MembershipSheets';
 import PastMembershipsSheet from './PastMembershipsSheet';
 
-export default function CustomerMemberships({ customer }) {
+/** `onOpenSheet({ name, membership? })` requests one of MembershipSheets. */
+export default function CustomerMemberships({ customer, onOpenSheet }) {
   const { t } = useTranslation();
   const { today } = useMembershipText();
   const query = useLiveList(getCustomerMembershipsQuery(customer.gymId, customer.id));
-  const [sheet, setSheet] = useState(null);
   const [isPastVisible, setIsPastVisible] = useState(false);
   // Failed checkouts and voided sales can end later than the current terms and fill the first page.
   const isTermMissing = ({ membershipId }) => !query.data.some(({ id }) => id === membershipId);
@@ -32,13 +31,13 @@ export default function CustomerMemberships({ customer }) {
   const sellAction = {
     label: t('memberships.actions.sell'),
     icon: 'add',
-    onPress: () => setSheet({ name: 'sell' }),
+    onPress: () => onOpenSheet({ name: 'sell' }),
   };
 
   return (
     <Column>
       {customer.owedMinor > 0 && (
-        <BalanceCard owedMinor={customer.owedMinor} onAction={(name) => setSheet({ name })} />
+        <BalanceCard owedMinor={customer.owedMinor} onAction={(name) => onOpenSheet({ name })} />
       )}
       <QueryState
         isInline
@@ -51,7 +50,7 @@ export default function CustomerMemberships({ customer }) {
             membership={membership}
             isLast={membership.id === customer.lastMembershipId}
             isExpiring={customer.standing === 'expiring'}
-            onAction={(name) => setSheet({ name, membership })}
+            onAction={(name) => onOpenSheet({ name, membership })}
           />
         ))}
         {cardMemberships.length === 0 && (
@@ -77,11 +76,10 @@ export default function CustomerMemberships({ customer }) {
         <PastMembershipsSheet
           query={query}
           memberships={pastMemberships}
-          onSelect={(membership) => setSheet({ name: 'menu', membership })}
+          onSelect={(membership) => onOpenSheet({ name: 'menu', membership })}
           onClose={() => setIsPastVisible(false)}
         />
       )}
-      {sheet && <MembershipSheets customer={customer} sheet={sheet} onChange={setSheet} />}
     </Column>
   );
 }
