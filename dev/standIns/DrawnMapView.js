@@ -96,12 +96,12 @@ function useWheel(viewRef, isEnabled, onWheel) {
   useEffect(() => {
     if (Platform.OS !== 'web' || !isEnabled) return undefined;
     const element = viewRef.current;
-    const listener = (event) => {
+    const handleWheelEvent = (event) => {
       event.preventDefault();
       handleWheel(event);
     };
-    element.addEventListener('wheel', listener, { passive: false });
-    return () => element.removeEventListener('wheel', listener);
+    element.addEventListener('wheel', handleWheelEvent, { passive: false });
+    return () => element.removeEventListener('wheel', handleWheelEvent);
   }, [viewRef, isEnabled]);
 }
 

@@ -8,7 +8,7 @@ export async function reserveSmsBudget({ db, clock, settings }, requestedCount) 
   const now = clock.now();
   const reference = db.collection('smsBudgets').doc(getLocalDate(now, 'UTC'));
 
-  async function reserve(transaction) {
+  async function reserveMessages(transaction) {
     const usedCount = (await readDocument(reference, transaction))?.usedCount ?? 0;
     const count = Math.max(Math.min(requestedCount, settings.smsDailyBudget - usedCount), 0);
     transaction.set(reference, { usedCount: usedCount + count, deleteAfter: new Date(now + 2 * DAY_MS) });
@@ -16,7 +16,7 @@ export async function reserveSmsBudget({ db, clock, settings }, requestedCount) 
   }
 
   return {
-    grantedCount: requestedCount > 0 ? await db.runTransaction(reserve) : 0,
+    grantedCount: requestedCount > 0 ? await db.runTransaction(reserveMessages) : 0,
     async release(unusedCount) {
       if (unusedCount > 0) await reference.update({ usedCount: FieldValue.increment(-unusedCount) });
     },

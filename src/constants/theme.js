@@ -134,3 +134,6 @@ export const TONE_ICONS = {
   accent: 'information-circle',
   neutral: 'information-circle',
 };
+
+// The logo matches the app icon, so it does not follow the palette.
+export const LOGO_COLORS = { gradientStart: '#9F75FF', gradientEnd: '#5B21B6', glyph: '#FFFFFF' };

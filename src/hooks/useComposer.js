@@ -48,7 +48,7 @@ export function useComposer(threadKey, { recipientName, suggestedText }) {
     setStorage({ isBusy: true, error: null });
     setText('');
     try {
-      await useOutbox.getState().outbox.enqueue(message, photo?.imageBase64);
+      await useOutbox.getState().outbox.enqueueMessage(message, photo?.imageBase64);
     } catch (error) {
       console.error(error);
       setText(text);

@@ -33,9 +33,9 @@ export function useOutboxRunner() {
       onChange: (state) => useOutbox.setState(state),
     });
     useOutbox.setState({ outbox });
-    outbox.restore().catch(console.error);
+    outbox.restoreQueue().catch(console.error);
     return () => {
-      outbox.stop();
+      outbox.stopSending();
       useOutbox.setState(useOutbox.getInitialState());
     };
   }, [backend, clock, userId]);

@@ -4,13 +4,13 @@ import { addEvent, getMembership, setMembership, updateMembership } from './acco
 import { getMembershipOwedMinor } from './balance.js';
 import { isOpen } from './membershipState.js';
 import { relinkFollowers, rescheduleWithFollowers } from './queue.js';
-import { reschedule } from './schedule.js';
+import { rescheduleMembership } from './schedule.js';
 
 /** Ends the membership's cover yesterday, unless it ended earlier. Later memberships keep their dates. */
 export function endMembershipNow(account, membershipId, changes, { today }) {
   const membership = getMembership(account, membershipId);
   const cutoffDate = getEarliestDate(addDays(today, -1), membership.cutoffDate ?? membership.endDate);
-  return setMembership(account, reschedule(membership, { ...changes, cutoffDate }));
+  return setMembership(account, rescheduleMembership(membership, { ...changes, cutoffDate }));
 }
 
 export function writeOffMembership(account, membershipId) {
@@ -29,7 +29,10 @@ export function cancelMembership(account, { membershipId, lastDate = null, write
     assertReason(isInTerm, 'cancel_date_outside_term');
   }
   const cutoffDate = lastDate ?? addDays(today, -1);
-  const cancelled = setMembership(account, reschedule(membership, { cutoffDate, cancelledAt: now }));
+  const cancelled = setMembership(
+    account,
+    rescheduleMembership(membership, { cutoffDate, cancelledAt: now }),
+  );
   // Its renewals keep their dates, so they no longer follow it.
   const unlinked = relinkFollowers(cancelled, membershipId, null);
   const writtenOffMinor = writeOff ? getMembershipOwedMinor(account, membership) : 0;

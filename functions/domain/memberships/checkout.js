@@ -14,7 +14,7 @@ import { hasCover, isCharged } from './membershipState.js';
 import { buildMembership, buildTransaction, copySaleLines } from './records.js';
 import { addPendingRefund, findRefund } from './refunds.js';
 import { describeSale, getDefaultStartDate, getSaleEventType, quoteAllowedSale, quoteSale } from './sale.js';
-import { countRangeDays, reschedule } from './schedule.js';
+import { countRangeDays, rescheduleMembership } from './schedule.js';
 import { summarizeMemberships } from './summary.js';
 
 /** `checkout` is `{ plan, qrToken, startDate?, expectedTotalMinor?, membershipId?, transactionId? }`. */
@@ -56,7 +56,11 @@ function queueBehindLaterSales(account, membership, today) {
   if (startDate === membership.startDate) return membership;
   const quote = quoteSale(summary, { plan: membership.plan, startDate }, today);
   const { previousMembershipId } = quote;
-  return reschedule(membership, { startDate, paidDays: countRangeDays(quote), previousMembershipId });
+  return rescheduleMembership(membership, {
+    startDate,
+    paidDays: countRangeDays(quote),
+    previousMembershipId,
+  });
 }
 
 /** Grants a pending or failed checkout. One that is paid already, or is being refunded, changes nothing. */

@@ -3,7 +3,7 @@ import { addDays, countDaysBetween, getLatestDate } from '../calendar.js';
 import { assertReason } from '../ReasonError.js';
 import { getMembership, setMembership } from './account.js';
 import { getMembershipStatus, isDayPass, isOpen, isPack } from './membershipState.js';
-import { reschedule, sortByField } from './schedule.js';
+import { rescheduleMembership, sortByField } from './schedule.js';
 
 /** Each of `moves` is `{ membership, oldEndDate }` for a membership whose end date has been changed. */
 function getFollowerStartDate(follower, moves, today) {
@@ -29,7 +29,7 @@ function isMovable(membership, today) {
 function moveMembership(membership, startDate) {
   const dayCount = countDaysBetween(membership.startDate, startDate);
   const cutoffDate = membership.cutoffDate && addDays(membership.cutoffDate, dayCount);
-  return reschedule(membership, { startDate, cutoffDate });
+  return rescheduleMembership(membership, { startDate, cutoffDate });
 }
 
 /** Moves the memberships that follow `leaderId`, whose end date was `oldEndDate`. */
@@ -48,7 +48,7 @@ export function moveFollowers(account, leaderId, oldEndDate, { today }) {
 
 export function rescheduleWithFollowers(account, membershipId, changes, ruleContext) {
   const membership = getMembership(account, membershipId);
-  const rescheduled = setMembership(account, reschedule(membership, changes));
+  const rescheduled = setMembership(account, rescheduleMembership(membership, changes));
   return moveFollowers(rescheduled, membershipId, membership.endDate, ruleContext);
 }
 

@@ -58,7 +58,7 @@ function computeEndDate(membership) {
 }
 
 /** Applies `changes`, recomputes endDate and drops freezes that no longer touch the term. */
-export function reschedule(membership, changes) {
+export function rescheduleMembership(membership, changes) {
   const changed = { ...membership, ...changes };
   const term = { startDate: changed.startDate, endDate: computeEndDate(changed) };
   const freezes = sortByField(changed.freezes, 'startDate')

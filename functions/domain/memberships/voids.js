@@ -14,7 +14,7 @@ import { isCharged } from './membershipState.js';
 import { describePayment } from './payments.js';
 import { moveFollowers, relinkFollowers } from './queue.js';
 import { isDeskPayment } from './refunds.js';
-import { reschedule } from './schedule.js';
+import { rescheduleMembership } from './schedule.js';
 
 export function canVoidPayment(transaction) {
   return isPaid(transaction) && isDeskPayment(transaction) && transaction.refunds.length === 0;
@@ -38,7 +38,7 @@ export function voidPayment(account, { transactionId, note }, ruleContext) {
 function restoreReplacedMembership(account, voided, ruleContext) {
   const replaced = account.memberships.find((other) => other.replacedByMembershipId === voided.id);
   if (!replaced || replaced.refundedAt) return account;
-  const restored = reschedule(replaced, {
+  const restored = rescheduleMembership(replaced, {
     cutoffDate: null,
     cancelledAt: null,
     replacedByMembershipId: null,

@@ -33,7 +33,7 @@ export default function MessageActionSheet({ message, isOwn, onReport, onClose }
           label: t('messaging.message.discard'),
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: () => useOutbox.getState().outbox.discard(message),
+          onPress: () => useOutbox.getState().outbox.discardMessage(message),
         },
       ]}
     />

@@ -81,7 +81,7 @@ export function createOutbox({ storage, send, clock, isOnline, onChange }) {
     for (const threadId of new Set(state.queued.map((entry) => entry.threadId))) retryThread(threadId);
   }
 
-  async function restore() {
+  async function restoreQueue() {
     const storedEntries = await storage.list();
     const entriesById = new Map([...storedEntries, ...state.queued].map((entry) => [entry.id, entry]));
     setState({ queued: [...entriesById.values()].sort((first, second) => first.sentAt - second.sentAt) });
@@ -89,7 +89,7 @@ export function createOutbox({ storage, send, clock, isOnline, onChange }) {
   }
 
   /** Rejects, and queues nothing, if the message cannot be stored. */
-  async function enqueue(message, imageBase64) {
+  async function enqueueMessage(message, imageBase64) {
     // sentAt orders the queue after a restart, so it must increase even if the clock does not.
     const sentAt = Math.max(clock.now(), (state.queued.at(-1)?.sentAt ?? 0) + 1);
     const entry = { ...message, sentAt };
@@ -98,15 +98,15 @@ export function createOutbox({ storage, send, clock, isOnline, onChange }) {
     retryThread(entry.threadId);
   }
 
-  async function discard(entry) {
+  async function discardMessage(entry) {
     await removeEntry(entry);
     retryThread(entry.threadId);
   }
 
-  function stop() {
+  function stopSending() {
     isStopped = true;
     for (const timer of retryTimers.values()) clearTimeout(timer);
   }
 
-  return { restore, enqueue, discard, retryThread, retryAll, stop };
+  return { restoreQueue, enqueueMessage, discardMessage, retryThread, retryAll, stopSending };
 }

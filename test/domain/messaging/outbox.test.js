@@ -30,7 +30,7 @@ function createFixture({ isOnline = true, errorReasons = {}, storedEntries = new
 }
 
 async function enqueueMessages({ outbox }, threadId, ids) {
-  for (const id of ids) await outbox.enqueue({ id, threadId, photo: null });
+  for (const id of ids) await outbox.enqueueMessage({ id, threadId, photo: null });
   await flushPromises();
 }
 
@@ -59,7 +59,7 @@ test('the queue survives a restart in order, even if the clock stood still', asy
   await enqueueMessages(firstRun, 'thread', ['first', 'second', 'third']);
 
   const secondRun = createFixture({ storedEntries: firstRun.storedEntries });
-  await secondRun.outbox.restore();
+  await secondRun.outbox.restoreQueue();
   await flushPromises();
   assert.deepEqual(secondRun.sentIds, ['first', 'second', 'third']);
   assert.equal(secondRun.storedEntries.size, 0);
@@ -99,7 +99,7 @@ test('discarding a failed message releases the next one', async () => {
   await enqueueMessages(fixture, 'thread', ['first', 'second']);
   await advanceTimers(RETRY_DELAYS_MS);
 
-  await fixture.outbox.discard(fixture.state.queued[0]);
+  await fixture.outbox.discardMessage(fixture.state.queued[0]);
   await flushPromises();
   assert.deepEqual(fixture.sentIds, ['second']);
 });
@@ -118,7 +118,7 @@ test('a stopped outbox sends nothing more', async () => {
   const fixture = createFixture({ errorReasons: { first: 'offline' } });
   await enqueueMessages(fixture, 'thread', ['first']);
 
-  fixture.outbox.stop();
+  fixture.outbox.stopSending();
   fixture.errorReasons = {};
   await advanceTimers(RETRY_DELAYS_MS);
   assert.deepEqual(fixture.sentIds, []);

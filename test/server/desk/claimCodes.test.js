@@ -19,8 +19,8 @@ async function createClaim(saleOverrides) {
     server.createUser(),
   ]);
   const claim = await gym.call('createClaimCode', { customerId: pass.customerId });
-  const redeem = (input) => server.call('redeemClaimCode', { code: claim.code, ...input }, member.uid);
-  return { ...pass, ...claim, member, redeem };
+  const redeemCode = (input) => server.call('redeemClaimCode', { code: claim.code, ...input }, member.uid);
+  return { ...pass, ...claim, member, redeemCode };
 }
 
 async function countMemberDocuments({ uid }) {
@@ -37,30 +37,30 @@ test('a preview names the gym and the customer and links nothing', async () => {
 });
 
 test('a code typed in lower case links memberships, receipts and visits', async () => {
-  const { code, customerId, member, redeem } = await createClaim();
+  const { code, customerId, member, redeemCode } = await createClaim();
   await gym.call('checkIn', { customerId });
-  await redeem({ code: ` ${formatClaimCode(code).toLowerCase()} ` });
+  await redeemCode({ code: ` ${formatClaimCode(code).toLowerCase()} ` });
   assert.deepEqual(await countMemberDocuments(member), [1, 1, 1]);
 });
 
 test('a used code is refused', async () => {
-  const { code, redeem } = await createClaim();
+  const { code, redeemCode } = await createClaim();
   const otherMember = await server.createUser();
-  await redeem();
+  await redeemCode();
   await assert.rejects(server.call('redeemClaimCode', { code }, otherMember.uid), INVALID_CODE);
 });
 
 test('a retried redemption succeeds again', async () => {
-  const { redeem } = await createClaim();
+  const { redeemCode } = await createClaim();
   const requestId = randomUUID();
-  await redeem({ requestId });
-  assert.deepEqual(await redeem({ requestId }), { gymId: gym.gymId });
+  await redeemCode({ requestId });
+  assert.deepEqual(await redeemCode({ requestId }), { gymId: gym.gymId });
 });
 
 test('a code expires after seven days', async () => {
-  const { redeem } = await createClaim();
+  const { redeemCode } = await createClaim();
   server.clock.set('2027-03-08T18:00:00Z');
-  await assert.rejects(redeem(), INVALID_CODE);
+  await assert.rejects(redeemCode(), INVALID_CODE);
 });
 
 test('asking again returns the code that is still valid', async () => {
@@ -70,10 +70,10 @@ test('asking again returns the code that is still valid', async () => {
 });
 
 test('replacing a code ends the earlier one', async () => {
-  const { customerId, redeem } = await createClaim();
+  const { customerId, redeemCode } = await createClaim();
   const { code } = await gym.call('createClaimCode', { customerId, replace: true });
-  await assert.rejects(redeem(), INVALID_CODE);
-  assert.deepEqual(await redeem({ code }), { gymId: gym.gymId });
+  await assert.rejects(redeemCode(), INVALID_CODE);
+  assert.deepEqual(await redeemCode({ code }), { gymId: gym.gymId });
 });
 
 test('the database does not hold the code', async () => {
@@ -83,19 +83,19 @@ test('the database does not hold the code', async () => {
 });
 
 test('after ten wrong guesses even the right code is refused', async () => {
-  const { member, redeem } = await createClaim();
+  const { member, redeemCode } = await createClaim();
   for (let guessIndex = 0; guessIndex < 10; guessIndex += 1) {
     const input = { code: `AAAAA-AAAA${guessIndex}` };
     await assert.rejects(server.call('previewClaimCode', input, member.uid), INVALID_CODE);
   }
-  await assert.rejects(redeem(), { reason: 'rate_limited' });
+  await assert.rejects(redeemCode(), { reason: 'rate_limited' });
 });
 
 test("a claim joins the account's existing record into the desk record", async () => {
-  const { customerId, member, redeem } = await createClaim();
+  const { customerId, member, redeemCode } = await createClaim();
   const earlierPass = await sellPass(gym, 'Amara O', { startDate: '2027-01-01' });
   await linkAccount(server, gym, earlierPass.customerId, member);
-  await redeem();
+  await redeemCode();
   const customers = await server.list('customers', { userId: member.uid });
   assert.deepEqual(
     customers.map(({ id, name, paidMinor }) => ({ id, name, paidMinor })),
@@ -105,14 +105,14 @@ test("a claim joins the account's existing record into the desk record", async (
 });
 
 test('a linked customer gets no code', async () => {
-  const { customerId, redeem } = await createClaim();
-  await redeem();
+  const { customerId, redeemCode } = await createClaim();
+  await redeemCode();
   await assert.rejects(gym.call('createClaimCode', { customerId }), { reason: 'customer_already_linked' });
 });
 
 test("unlinking takes away the account's documents and its pass", async () => {
-  const { customerId, member, qrToken, redeem } = await createClaim();
-  await redeem();
+  const { customerId, member, qrToken, redeemCode } = await createClaim();
+  await redeemCode();
   await gym.call('checkIn', { customerId });
   await gym.call('unlinkCustomer', { customerId, qrToken: randomUUID() });
   assert.deepEqual(await countMemberDocuments(member), [0, 0, 0]);
