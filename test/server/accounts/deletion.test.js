@@ -154,6 +154,14 @@ test('the owner of a published gym cannot delete their account', async () => {
   await assert.rejects(gym.call('deleteAccount'), { reason: 'gym_still_published' });
 });
 
+test('customers without an account are erased when an owner leaves', async () => {
+  const closingGym = await server.createGym({ isPublished: false });
+  const sale = { planId: closingGym.planId, qrToken: randomUUID(), method: 'cash' };
+  await closingGym.call('sellMembership', { ...sale, customer: { name: 'Barnaby Thistlewood' } });
+  await closingGym.call('deleteAccount');
+  assert.deepEqual(await listMatchingPaths(/thistlewood/i), []);
+});
+
 test('members keep their receipts when an owner leaves', async () => {
   const closingGym = await createOnlineGym();
   const { uid, transactionId } = await buyPlan(closingGym);
