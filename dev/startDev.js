@@ -1,6 +1,7 @@
 // `npm run dev`: the emulators, the dev server and Expo on the dev entry. dev/README.md lists the flags.
 import { watch } from 'node:fs';
 import { networkInterfaces } from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 import { runSeed } from './seed/runSeed.js';
@@ -14,6 +15,7 @@ import { hasSnapshot, restoreSnapshot, saveSnapshot } from './stack/snapshots.js
 import { createStackConfig, setCurrentStack } from './stack/stackConfig.js';
 
 const DATA_DIRECTORY = resolveFromRoot('dev/.data/snapshot');
+const POLL_INTERVAL_MS = 250;
 
 const OPTIONS = {
   reset: { type: 'boolean', default: false },
@@ -37,6 +39,21 @@ async function assertPortIsFree(port) {
 
 function printMessage({ channel, to, userId, subject, text, payload }) {
   console.log(`Sent ${channel} to ${to ?? userId}: ${subject ?? text ?? payload.title}`);
+}
+
+async function waitForExpo(port) {
+  while (!(await fetch(`http://localhost:${port}/status`).catch(() => null))) await sleep(POLL_INTERVAL_MS);
+}
+
+function printAddresses(stack) {
+  console.log(`
+  Gymnook        ${stack.appUrl}
+  Test logins    dev/README.md
+  Dev console    ${stack.devServerUrl}/dev (sent messages, clock, jobs)
+  Server log     ${getLogPath(stack)}
+
+  Ctrl-C saves the data and stops everything.
+`);
 }
 
 runCommand(async () => {
@@ -65,14 +82,7 @@ runCommand(async () => {
   );
   addCleanup(() => watcher.close());
 
-  console.log(`
-  Gymnook        ${stack.appUrl}
-  Test logins    dev/README.md
-  Dev console    ${stack.devServerUrl}/dev (sent messages, clock, jobs)
-  Server log     ${getLogPath(stack)}
-
-  Ctrl-C saves the data and stops everything.
-`);
+  waitForExpo(flags.port).then(() => printAddresses(stack));
   return runExpo(['start', flags.lan ? '--lan' : '--localhost', '--port', flags.port], {
     cwd: resolveFromRoot('dev'),
     env: {
