@@ -61,6 +61,10 @@ const MISSING_ON_HERMES = [
   { property: 'formatToParts' },
 ].map((restriction) => ({ ...restriction, message: 'This is missing or incomplete on Hermes.' }));
 
+const REACT_HOOKS_RULES = expoConfig
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith('react-hooks/'));
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'dev/.data', 'test-results', 'screenshots']),
   expoConfig,
@@ -101,6 +105,12 @@ export default defineConfig([
   {
     files: ['functions/domain/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [IMPURE_PACKAGES] }] },
+  },
+  {
+    // These directories hold no components, and the rules run React Compiler on every file that they see.
+    files: ['functions/**', 'bench/**', 'scripts/**', 'test/**'],
+    ignores: ['test/screens/**'],
+    rules: Object.fromEntries(REACT_HOOKS_RULES.map((name) => [name, 'off'])),
   },
   { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -9,5 +9,6 @@ test('a short German date does not end in a full stop', () => {
 test('an Arabic date has Latin digits', () => assert.equal(formatDate('2027-10-22', 'ar'), '22 أكتوبر 2027'));
 
 for (const [language, expected] of Object.entries({ de: '123.456,5', hi: '1,23,456.5', ar: '123,456.5' })) {
-  test(`a number is grouped for "${language}"`, () => assert.equal(formatNumber(123456.5, language, 1), expected));
+  test(`a number is grouped for "${language}"`, () =>
+    assert.equal(formatNumber(123456.5, language, 1), expected));
 }
