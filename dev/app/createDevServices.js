@@ -1,4 +1,3 @@
-import { disableNetwork } from 'firebase/firestore';
 import { createBackend } from '../../src/services/backend/createBackend';
 import { createFirebase } from '../../src/services/backend/createFirebase';
 import deviceLocation from '../../src/services/device/location';
@@ -10,6 +9,7 @@ import { createLocalPush } from '../standIns/createLocalPush';
 import DrawnMapView from '../standIns/DrawnMapView';
 import { connectEmulators } from './connectEmulators';
 import { createDevClock } from './createDevClock';
+import { createDisconnect } from './createDisconnect';
 
 // `npm run dev` sets the variable. The web export is served by the dev server itself, on any port.
 const devServerUrl = process.env.EXPO_PUBLIC_DEV_SERVER_URL ?? globalThis.location.origin;
@@ -27,9 +27,8 @@ export async function createDevServices() {
 
   // Defined by test/support/browser/openApp.js, which drives the app through it.
   const automation = globalThis.gymnookAutomation;
-  const disconnect = () => disableNetwork(backend.db);
   const stores = { activeLanguage: useActiveLanguage, preferences: usePreferences, session: useSession };
-  if (automation) Object.assign(automation, { clock, disconnect, ...stores });
+  if (automation) Object.assign(automation, { clock, disconnect: createDisconnect(backend), ...stores });
   if (automation?.credentials) await backend.auth.signInWithPassword(automation.credentials);
 
   return {

@@ -36,9 +36,11 @@ export async function openApp(page, user, path, { usesDeviceLocation = true } = 
 }
 
 /** Closes `context` after ending its listeners, which the emulator would keep evaluating on every write. */
-export async function closeApp(context) {
+export async function closeApp(context, { timeoutMs = 1000 } = {}) {
   await Promise.allSettled(
-    context.pages().map((page) => page.evaluate(() => globalThis.gymnookAutomation?.disconnect?.())),
+    context
+      .pages()
+      .map((page) => page.evaluate((ms) => globalThis.gymnookAutomation?.disconnect?.(ms), timeoutMs)),
   );
   await context.close();
 }
