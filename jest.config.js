@@ -32,6 +32,7 @@ function createProject(platform) {
 
 export default {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
   testTimeout: 180_000,
   verbose: true,
   // The Firebase SDK runs outside the sandbox, where Jest cannot clear its idle timers.

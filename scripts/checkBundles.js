@@ -1,5 +1,5 @@
 // Exports the production entry for iOS, Android and web, and fails if a bundle holds development code.
-import { runExpo } from '../dev/stack/expo.js';
+import { runExpoExport } from '../dev/stack/expo.js';
 import { listFiles, readJsonFile } from '../dev/stack/files.js';
 import { runCommand, SetupError } from '../dev/stack/processes.js';
 
@@ -18,9 +18,7 @@ runCommand(async () => {
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
   // The Hermes compiler has no Linux build for Arm.
   const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  const exitCode = await runExpo(['export', '--source-maps', ...platformFlags, ...bytecodeFlags], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  const exitCode = await runExpoExport(['--source-maps', ...platformFlags, ...bytecodeFlags]);
   if (exitCode !== 0) return exitCode;
 
   for (const platform of platforms) {

@@ -1,4 +1,5 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { hashFiles } from './files.js';
 import { resolveFromRoot } from './paths.js';
@@ -29,6 +30,15 @@ export function runExpo(expoArguments, { env, ...options } = {}) {
   });
 }
 
+/** Runs `expo export` on every core; Metro's default is a single worker on a two-core machine. */
+export function runExpoExport(exportArguments, options) {
+  const workerFlags = ['--max-workers', String(availableParallelism())];
+  return runExpo(['export', ...workerFlags, ...exportArguments], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    ...options,
+  });
+}
+
 /** Exports the dev entry to WEB_BUILD_DIRECTORY, unless no source changed since the last export. */
 export async function buildWebApp() {
   const hashPath = join(WEB_BUILD_DIRECTORY, '.source-hash');
@@ -37,10 +47,7 @@ export async function buildWebApp() {
 
   console.error('Exporting the web app');
   rmSync(hashPath, { force: true });
-  const exitCode = await runExpo(['export', '--platform', 'web'], {
-    cwd: resolveFromRoot('dev'),
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  const exitCode = await runExpoExport(['--platform', 'web'], { cwd: resolveFromRoot('dev') });
   if (exitCode !== 0) throw new SetupError(`expo export failed with exit code ${exitCode}.`);
   writeFileSync(hashPath, sourceHash);
 }

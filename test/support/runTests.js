@@ -23,7 +23,7 @@ function runNodeTests(defaultDirectory, runnerArguments) {
   const defaultFlags = [
     '--test',
     '--test-reporter=spec',
-    '--test-concurrency=2',
+    '--test-concurrency=3',
     `--test-timeout=${FILE_TIMEOUT_MS}`,
   ];
   return runProcess(process.execPath, [...defaultFlags, ...flags, ...files]);

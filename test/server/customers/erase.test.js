@@ -86,8 +86,11 @@ describe('an erasure that is interrupted', () => {
   it('is completed by the job', async (t) => {
     const customerId = await gym.addCustomer('Ottoline Quarrington');
     await gym.call('addCustomerNote', { customerId, note: 'Asthma' });
-    // The clean-up after the transaction is the only part that commits batches.
-    t.mock.method(WriteBatch.prototype, 'commit', () => Promise.reject(new Error('Injected commit failure')));
+    const { commit } = WriteBatch.prototype;
+    t.mock.method(WriteBatch.prototype, 'commit', async function failDuringCleanUp() {
+      if (await server.read('pendingErasures', customerId)) throw new Error('Injected commit failure');
+      return commit.call(this);
+    });
     await assert.rejects(gym.call('eraseCustomer', { customerId }));
     t.mock.restoreAll();
     assert.deepEqual(await listCollectionsWithPersonalData(), ['customerEvents']);
