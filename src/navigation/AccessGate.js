@@ -18,7 +18,8 @@ function OwnerGymState() {
   return <QueryState query={{ status: isDenied ? 'error' : getQueryStatus({ error, isOnline }), retry }} />;
 }
 
-export default function AccessGate({ routeName, access, children }) {
+/** `readsOwnerGym` makes a 'user' screen wait for the account's gym, which arrives after the profile. */
+export default function AccessGate({ routeName, access, readsOwnerGym = false, children }) {
   const { t } = useTranslation();
   const profile = useSession((state) => state.profile);
   const hasGym = useSession((state) => state.gym !== null);
@@ -29,7 +30,8 @@ export default function AccessGate({ routeName, access, children }) {
 
   const lacksOwnerRole =
     isTab(routeName) && getTabRole(routeName) === 'owner' && !profile.roles.includes('owner');
-  if (lacksOwnerRole || (access === 'owner' && !hasGym)) {
+  const needsGym = access === 'owner' || (readsOwnerGym && Boolean(profile.gymId));
+  if (lacksOwnerRole || (needsGym && !hasGym)) {
     return (
       <Screen title={isTab(routeName) ? t(`common.tabs.${routeName}`) : undefined}>
         {profile.gymId ? <OwnerGymState /> : <CreateGymPrompt />}

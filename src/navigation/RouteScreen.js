@@ -11,7 +11,11 @@ export default function RouteScreen({ definition, ...screenProps }) {
   return (
     <ScreenFocusContext value={isFocused}>
       <CrashBoundary>
-        <AccessGate routeName={definition.name} access={definition.access}>
+        <AccessGate
+          routeName={definition.name}
+          access={definition.access}
+          readsOwnerGym={definition.readsOwnerGym}
+        >
           {definition.component ? (
             <definition.component {...screenProps} />
           ) : (

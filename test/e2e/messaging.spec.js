@@ -1,5 +1,6 @@
 import { createThreadFixture } from '../support/createThreadFixture.js';
 import { restartOffline } from '../support/browser/restartOffline.js';
+import { submitSignIn } from '../support/browser/submitSignIn.js';
 import { createImage } from '../support/createImage.js';
 import { expect, test } from '../support/playwright.js';
 
@@ -172,4 +173,13 @@ test('a listing report is refused offline, keeps its note and is sent after reco
   await expect
     .poll(() => server.list('reports'))
     .toMatchObject([{ reason: 'scam', note: 'This is a car park.' }]);
+});
+
+test('an owner who signs in from a link to a thread lands in it', async ({ server, openApp }) => {
+  const { gym, path, member, sendAs } = await createThread(server);
+  await sendAs('member', 'Are you open on Sunday?');
+  const page = await openApp(null, `${path}/${member.uid}`);
+  await submitSignIn(page, gym.owner);
+  await expect(page.getByText('Are you open on Sunday?').first()).toBeVisible();
+  await expect(getInput(page)).toBeVisible();
 });
