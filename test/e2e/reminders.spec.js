@@ -100,7 +100,7 @@ test("an outreach is scheduled in the gym's time zone and then cancelled", async
   await page.getByLabel('Date', { exact: true }).fill('2027-03-15');
   await page.getByRole('button', { name: 'Schedule' }).click();
   await page.getByRole('button', { name: 'Cancel outreach' }).click();
-  await page.getByRole('button', { name: 'Cancel outreach' }).last().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel outreach' }).click();
 
   await expect(page.getByText('This outreach was cancelled')).toBeVisible();
   expect(await server.list('outreaches')).toMatchObject([
