@@ -5,6 +5,7 @@ import { Button, Column, FormField, Notice, OptionCard, SelectField } from '..';
 import { newProfileSchema, signUpSchema } from '../../../functions/domain/accounts/profile';
 import { LANGUAGE_OPTIONS } from '../../constants/languageOptions';
 import { useAction } from '../../hooks/useAction';
+import { useSessionQueries } from '../../hooks/useSessionQueries';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useServices } from '../../services/ServicesContext';
 import { usePreferences } from '../../stores/preferences';
@@ -17,6 +18,7 @@ const ROLE_ICONS = { member: 'compass-outline', owner: 'storefront-outline' };
 export default function SignUpForm({ asksForRole }) {
   const { t } = useTranslation();
   const { backend } = useServices();
+  const profileQuery = useSessionQueries().profile;
   const hasAccount = useSession((state) => state.userId !== null);
   const { language, setLanguage } = usePreferences();
   const form = useZodForm((hasAccount ? newProfileSchema : signUpSchema).omit({ language: true }), {
@@ -25,6 +27,8 @@ export default function SignUpForm({ asksForRole }) {
   const signUp = useAction(async (_backend, { email, password, displayName, role }) => {
     if (!hasAccount) await backend.auth.createAccount({ email, password });
     await backend.callEndpoint('createProfile', { displayName, role, language });
+    // The listener opened while the account was signing in, and one that was denied then stays closed.
+    profileQuery.retry();
   });
   const submitForm = form.handleSubmit((values) => signUp.run(values));
   const isCreatingAccount = signUp.isBusy && form.getValues('email') !== '';
