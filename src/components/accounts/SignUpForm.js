@@ -27,7 +27,7 @@ export default function SignUpForm({ asksForRole }) {
   const signUp = useAction(async (_backend, { email, password, displayName, role }) => {
     if (!hasAccount) await backend.auth.createAccount({ email, password });
     await backend.callEndpoint('createProfile', { displayName, role, language });
-    // The listener opened while the account was signing in, and one that was denied then stays closed.
+    // The listener opened concurrently with this write. One that opens after it is certain to report it.
     profileQuery.retry();
   });
   const submitForm = form.handleSubmit((values) => signUp.run(values));
