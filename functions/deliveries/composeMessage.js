@@ -1,5 +1,6 @@
 // A message is a delivery's content for any channel:
 // `{ language, senderName, title, subject, body, html?, path, emailFooter?, smsFooter?, unsubscribeUrl? }`.
+import { MANDATORY_TOPICS } from '../domain/reminders/routing.js';
 import { getTemplateValues, renderTemplate } from '../domain/reminders/template.js';
 import { getTranslator } from '../runtime/getTranslator.js';
 import { getMarketingOptOutId } from './optOuts.js';
@@ -8,7 +9,9 @@ import { createUnsubscribeUrl } from './unsubscribeLinks.js';
 const APP_NAME = 'Gymnook';
 
 function composeNotice({ content, path, topic }, { language }) {
-  const emailFooter = topic === 'receipt' ? undefined : getTranslator(language)('deliveries.noticeFooter');
+  const emailFooter = MANDATORY_TOPICS.includes(topic)
+    ? undefined
+    : getTranslator(language)('deliveries.noticeFooter');
   return { ...content, language, senderName: APP_NAME, subject: content.title, path, emailFooter };
 }
 

@@ -13,7 +13,8 @@ const RETENTION_MS = 30 * DAY_MS;
  * Notifies a user in their language, by the first of push, email and SMS that they have and allow. Call it after
  * the transaction. A provider's failure does not throw: the delivery job retries it.
  *
- * - `topic` is 'messages' or 'sales', which the user can turn off, or 'receipt', which always goes by email.
+ * - `topic` is 'messages' or 'sales', which the user can turn off; 'receipt', which always goes by email; or
+ *   'alert', which always goes by email or, failing that, by another channel.
  * - `path` is the in-app link, such as '/receipts/abc'.
  * - `compose(t, language)` returns `{ title, body, html? }`; `html` replaces the standard email layout.
  * - One notice is sent per `dedupeKey`. For email and SMS, `fallbackDedupeKey` replaces it if given.

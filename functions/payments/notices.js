@@ -1,4 +1,4 @@
-// After an online sale: the buyer's receipt by email and a notice to the owner, each sent once.
+// The notices about an online payment, each sent once: the buyer's receipt, and the owner's sale or failed refund.
 import { sendNotice } from '../deliveries/sendNotice.js';
 import { formatDate } from '../domain/format.js';
 import { formatMoney } from '../domain/money.js';
@@ -23,6 +23,14 @@ function composeReceipt(payment, t, language) {
     t('payments.receipt.term', { startDate, endDate }),
   ];
   return { title: t('payments.receipt.title', { gymName }), body: lines.join('\n') };
+}
+
+function composeRefundFailure({ amountMinor, currency, isAutomatic }, t, language) {
+  const amount = formatMoney(amountMinor, currency, language);
+  const body = isAutomatic
+    ? t('payments.refundFailure.automaticBody', { amount })
+    : t('payments.refundFailure.body', { amount });
+  return { title: t('payments.refundFailure.title'), body };
 }
 
 /** `payment` is the succeeded transaction, or null for a free plan, which has no receipt. */
@@ -53,4 +61,17 @@ export async function sendSaleNotices(context, { membershipId, payment }) {
       compose: (t, language) => composeReceipt(payment, t, language),
     });
   }
+}
+
+/** `refund` is a providerRefunds document. */
+export async function sendRefundFailureNotice(context, refund) {
+  const { ownerId } = await readDocument(context.db.collection('gyms').doc(refund.gymId));
+  if (!ownerId) return;
+  await sendNotice(context, {
+    userId: ownerId,
+    topic: 'alert',
+    dedupeKey: `refundFailure:${refund.id}`,
+    path: `/transactions/${refund.transactionId}`,
+    compose: (t, language) => composeRefundFailure(refund, t, language),
+  });
 }

@@ -1,9 +1,10 @@
 // Carries a reserved refund through the provider. providerRefunds/{refundId} holds what the provider needs.
 import { DAY_MS, MINUTE_MS } from '../domain/calendar.js';
-import { releaseRefund, settleRefund } from '../domain/memberships/refunds.js';
+import { failRefund, reopenRefund, settleRefund } from '../domain/memberships/refunds.js';
 import { createGymContext } from '../runtime/createGymContext.js';
 import { forEachPage, readDocument, readDocuments } from '../runtime/documents.js';
 import { commitPayment } from './commitPayment.js';
+import { sendRefundFailureNotice } from './notices.js';
 
 const RECONCILE_DELAY_MS = 5 * MINUTE_MS;
 
@@ -20,37 +21,43 @@ export function queueRefund(context, transaction, { id, note = null, ...refund }
   transaction.create(getRefundReference(context, id), { ...refund, ...state, note });
 }
 
-/** Records the provider's final `status` for the attempt `reference`. A repeat changes nothing. */
-export function finishRefund(context, { reference, status }) {
-  const { db, now, logger } = context;
-  const query = db.collection('providerRefunds').where('reference', '==', reference).limit(1);
-  return db.runTransaction(async (transaction) => {
-    const [refund] = await readDocuments(query, transaction);
-    if (refund?.status !== 'pending') return;
-    const { id: refundId, gymId, transactionId } = refund;
+/** Returns the `rule` for the customer's account and the `changes` to `refund` that follow from `status`. */
+function getRefundTransition({ now }, refund, status) {
+  const finalChanges = { status, retryAt: null, note: null };
+  if (status === 'succeeded') return { rule: settleRefund, changes: finalChanges };
+  if (!refund.isAutomatic) return { rule: failRefund, changes: finalChanges };
+  // No owner will repeat an automatic refund, so it is tried again under a new idempotency key.
+  const retryChanges = { status: 'pending', reference: `${refund.id}_${now}`, retryAt: now + DAY_MS };
+  return { rule: reopenRefund, changes: retryChanges };
+}
 
-    // No owner will repeat an automatic refund, so it is tried again under a new idempotency key.
-    if (status === 'failed' && refund.isAutomatic) {
-      logger.error(`The automatic refund with refundId=${refundId} failed and is retried in a day`);
-      transaction.update(getRefundReference(context, refundId), {
-        reference: `${refundId}_${now}`,
-        retryAt: now + DAY_MS,
-      });
-      return;
-    }
-
-    const applyOutcome = status === 'succeeded' ? settleRefund : releaseRefund;
-    await commitPayment(
-      await createGymContext(context, gymId),
-      transaction,
-      transactionId,
-      (account, ruleContext) => {
-        const note = account.customer.erasedAt ? null : refund.note;
-        return applyOutcome(account, { transactionId, refundId, note }, ruleContext);
-      },
-    );
-    transaction.update(getRefundReference(context, refundId), { status, retryAt: null, note: null });
+async function commitRefundStatus(context, transaction, refund, status) {
+  const { id: refundId, gymId, transactionId } = refund;
+  const { rule, changes } = getRefundTransition(context, refund, status);
+  const gymContext = await createGymContext(context, gymId);
+  await commitPayment(gymContext, transaction, transactionId, (account, ruleContext) => {
+    const note = account.customer.erasedAt ? null : refund.note;
+    return rule(account, { transactionId, refundId, note }, ruleContext);
   });
+  transaction.update(getRefundReference(context, refundId), changes);
+}
+
+/**
+ * Records the provider's `status` for the attempt `reference`. A bank can return a refund days after it
+ * succeeded, so 'failed' overrides 'succeeded' in whichever order they arrive. A repeat changes nothing.
+ */
+export async function finishRefund(context, { reference, status }) {
+  const { db, logger } = context;
+  const query = db.collection('providerRefunds').where('reference', '==', reference).limit(1);
+  const refund = await db.runTransaction(async (transaction) => {
+    const [storedRefund] = await readDocuments(query, transaction);
+    const isChange = storedRefund && storedRefund.status !== status && storedRefund.status !== 'failed';
+    if (isChange) await commitRefundStatus(context, transaction, storedRefund, status);
+    return storedRefund;
+  });
+  if (!refund || status !== 'failed') return;
+  logger.error(`The refund with refundId=${refund.id} isAutomatic=${refund.isAutomatic} failed`);
+  await sendRefundFailureNotice(context, refund);
 }
 
 /** Sends a queued refund and returns its status. An unknown outcome stays pending for reconcileRefunds. */

@@ -20,6 +20,7 @@ const EVENT_STYLES = {
   payment_taken: { icon: 'cash-outline', tone: 'success' },
   written_off: { icon: 'remove-circle-outline', tone: 'warning' },
   refunded: { icon: 'return-down-back-outline', tone: 'warning', isNegative: true },
+  refund_failed: { icon: 'alert-circle-outline', tone: 'danger' },
   payment_voided: { icon: 'ban-outline', tone: 'danger', isNegative: true },
   sale_voided: { icon: 'ban-outline', tone: 'danger', isNegative: true },
   payment_rejected: { icon: 'return-down-back-outline', tone: 'warning' },

@@ -1,11 +1,13 @@
-// A refund is reserved, then settled or released. A desk refund takes both steps at once.
+// A refund is reserved, then settled; a desk refund takes both steps at once. An online refund can fail in
+// either state, and a failure is final.
 import { countDaysBetween } from '../calendar.js';
 import { assertReason } from '../ReasonError.js';
-import { addEvent, getMembership, getTransaction, updateTransaction } from './account.js';
+import { addEvent, getMembership, getTransaction, setMembership, updateTransaction } from './account.js';
 import { isPaid, listPayments, sumCommittedRefunds } from './balance.js';
 import { endMembershipNow, writeOffMembership } from './cancellation.js';
 import { assertAmountWithin, REFUND_WINDOW_DAYS } from './limits.js';
 import { describePayment } from './payments.js';
+import { rescheduleMembership } from './schedule.js';
 
 /** The most that can be refunded, ignoring the date. It is stored on the transaction as `refundLimitMinor`. */
 export function getRefundLimitMinor(account, transaction) {
@@ -59,6 +61,11 @@ function updateRefund(account, transaction, refundId, changes) {
   return updateTransaction(account, transaction.id, { refunds });
 }
 
+function setRefundedAmount(account, transaction, refundedMinor) {
+  const status = refundedMinor === transaction.amountMinor ? 'refunded' : 'succeeded';
+  return updateTransaction(account, transaction.id, { refundedMinor, status });
+}
+
 function endIfFullyRefunded(account, membershipId, ruleContext) {
   const isRefunded = listPayments(account, membershipId).every(({ status }) => status === 'refunded');
   if (!membershipId || !isRefunded) return account;
@@ -77,18 +84,38 @@ export function settleRefund(account, { transactionId, refundId, note }, ruleCon
   });
   // A rejected online payment never entered the books, so neither does its refund.
   if (!isPaid(transaction)) return settled;
-  const refundedMinor = transaction.refundedMinor + refund.amountMinor;
-  const status = refundedMinor === transaction.amountMinor ? 'refunded' : 'succeeded';
-  const refunded = updateTransaction(settled, transactionId, { refundedMinor, status });
+  const refunded = setRefundedAmount(settled, transaction, transaction.refundedMinor + refund.amountMinor);
   const event = { type: 'refunded', note, ...describePayment(transaction, refund.amountMinor) };
   return addEvent(endIfFullyRefunded(refunded, transaction.membershipId, ruleContext), event, ruleContext);
 }
 
-/** Marks a reserved refund as failed, which makes its amount refundable again. */
-export function releaseRefund(account, { transactionId, refundId }) {
+/** Reverses endIfFullyRefunded(). A membership that was also cancelled or replaced stays ended. */
+function restoreRefundedMembership(account, membershipId) {
+  const membership = membershipId && getMembership(account, membershipId);
+  if (!membership?.refundedAt) return account;
+  const isEndedByOwner = membership.cancelledAt || membership.replacedByMembershipId;
+  const cutoffDate = isEndedByOwner ? membership.cutoffDate : null;
+  return setMembership(account, rescheduleMembership(membership, { refundedAt: null, cutoffDate }));
+}
+
+/** Marks a reserved or settled refund as failed, which makes its amount refundable again. */
+export function failRefund(account, { transactionId, refundId }, ruleContext) {
   const transaction = getTransaction(account, transactionId);
-  if (findRefund(transaction, refundId)?.status !== 'pending') return account;
-  return updateRefund(account, transaction, refundId, { status: 'failed' });
+  const refund = findRefund(transaction, refundId);
+  if (!refund || refund.status === 'failed') return account;
+  const failed = updateRefund(account, transaction, refundId, { status: 'failed', date: null });
+  const event = { type: 'refund_failed', ...describePayment(transaction, refund.amountMinor) };
+  const recorded = addEvent(failed, event, ruleContext);
+  if (refund.status === 'pending') return recorded;
+  const reversed = setRefundedAmount(recorded, transaction, transaction.refundedMinor - refund.amountMinor);
+  return restoreRefundedMembership(reversed, transaction.membershipId);
+}
+
+/** Returns the refund of a rejected payment to pending, for another attempt. */
+export function reopenRefund(account, { transactionId, refundId }) {
+  const transaction = getTransaction(account, transactionId);
+  if (findRefund(transaction, refundId)?.status !== 'succeeded') return account;
+  return updateRefund(account, transaction, refundId, { status: 'pending', date: null });
 }
 
 export function isDeskPayment({ method }) {

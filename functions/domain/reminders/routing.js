@@ -7,6 +7,9 @@ export const CHANNELS = ['push', 'email', 'sms'];
 
 export const channelSchema = z.enum(CHANNELS);
 
+/** No toggle stops these notices: a receipt records a payment, and an alert reports money that did not arrive. */
+export const MANDATORY_TOPICS = ['receipt', 'alert'];
+
 const MISSING_ADDRESS_REASONS = { push: 'no_push', email: 'no_email', sms: 'no_phone' };
 
 export function canGymSend(gym) {
@@ -42,9 +45,9 @@ function routeWithFallback(recipient, channel, availableChannels) {
 function routeNotice({ topic }, recipient, availableChannels) {
   const { user } = recipient;
   if (!user || user.deletionRequestedAt) return { reason: 'recipient_removed' };
-  // A receipt is a record of a payment, so no toggle stops it.
-  if (topic === 'receipt')
-    return routeToChannel({ user: { ...user, notifications: {} } }, 'email', availableChannels);
+  const recipientWithoutToggles = { ...recipient, user: { ...user, notifications: {} } };
+  if (topic === 'receipt') return routeToChannel(recipientWithoutToggles, 'email', availableChannels);
+  if (topic === 'alert') return routeWithFallback(recipientWithoutToggles, 'email', availableChannels);
   if (!user.notifications[topic]) return { reason: 'notifications_off' };
   return routeWithFallback(recipient, 'push', availableChannels);
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { cancelMembership } from '../../../functions/domain/memberships/cancellation.js';
 import {
   failCheckout,
   findLateSuccessRefusal,
@@ -7,7 +8,7 @@ import {
   settleCheckout,
   startCheckout,
 } from '../../../functions/domain/memberships/checkout.js';
-import { releaseRefund, reserveRefund, settleRefund } from '../../../functions/domain/memberships/refunds.js';
+import { failRefund, reserveRefund, settleRefund } from '../../../functions/domain/memberships/refunds.js';
 import { voidPayment } from '../../../functions/domain/memberships/voids.js';
 import { createMarchLedger, createTestLedger, MONTHLY } from './createTestLedger.js';
 
@@ -100,12 +101,48 @@ test('refunds that reach the amount paid mark both records refunded', () => {
   assert.equal(ledger.getMembership(ONLINE).status, 'refunded');
 });
 
-test('a reserved refund counts against the limit until it is released', () => {
+test('a reserved refund counts against the limit until it fails', () => {
   const ledger = createCheckoutLedger(settleCheckout);
   ledger.applyRule(reserveRefund, { ...ONLINE, refundId: 'r1', amountMinor: 3000 });
   assert.equal(ledger.getTransaction(ONLINE).refundLimitMinor, 2000);
-  ledger.applyRule(releaseRefund, { ...ONLINE, refundId: 'r1' });
+  ledger.applyRule(failRefund, { ...ONLINE, refundId: 'r1' });
   assert.equal(ledger.getTransaction(ONLINE).refundLimitMinor, 5000);
+});
+
+test('a settled refund that fails restores the membership and the totals', () => {
+  const ledger = createCheckoutLedger(settleCheckout);
+  const expected = [ledger.getMembership(ONLINE), ledger.getTotals()];
+  refundOnline(ledger.setDate('2027-03-10'), 'r1', 5000);
+  ledger.setDate('2027-03-15').applyRule(failRefund, { ...ONLINE, refundId: 'r1' });
+  assert.deepEqual([ledger.getMembership(ONLINE), ledger.getTotals()], expected);
+});
+
+test('of two settled refunds, only the failed one is reversed', () => {
+  const ledger = createCheckoutLedger(settleCheckout);
+  refundOnline(ledger, 'r1', 2000);
+  refundOnline(ledger, 'r2', 3000);
+  ledger.applyRule(failRefund, { ...ONLINE, refundId: 'r1' });
+  const { state, refundedMinor, refundLimitMinor } = ledger.getTransaction(ONLINE);
+  assert.deepEqual([state, refundedMinor, refundLimitMinor], ['partly_refunded', 3000, 2000]);
+});
+
+test('a cancelled membership stays cancelled when its refund fails', () => {
+  const ledger = createCheckoutLedger(settleCheckout);
+  ledger.setDate('2027-03-10').applyRule(cancelMembership, ONLINE);
+  refundOnline(ledger, 'r1', 5000);
+  ledger.applyRule(failRefund, { ...ONLINE, refundId: 'r1' });
+  assert.equal(ledger.getMembership(ONLINE).status, 'cancelled');
+});
+
+test('a repeated refund failure adds one history entry', () => {
+  const ledger = createCheckoutLedger(settleCheckout);
+  refundOnline(ledger, 'r1', 2000);
+  ledger.applyRule(failRefund, { ...ONLINE, refundId: 'r1' });
+  ledger.applyRule(failRefund, { ...ONLINE, refundId: 'r1' });
+  assert.deepEqual(
+    ledger.account.events.map(({ type }) => type),
+    ['created', 'sold', 'refunded', 'refund_failed'],
+  );
 });
 
 test('an online payment cannot be voided', () => {

@@ -13,7 +13,7 @@ import { deriveAccount, deriveAfterCheckIn } from '../../../functions/domain/mem
 import { mergeAccounts } from '../../../functions/domain/memberships/merge.js';
 import { ACCOUNT_OPERATIONS } from '../../../functions/domain/memberships/operations.js';
 import { changePlan } from '../../../functions/domain/memberships/planChange.js';
-import { releaseRefund, reserveRefund, settleRefund } from '../../../functions/domain/memberships/refunds.js';
+import { failRefund, reserveRefund, settleRefund } from '../../../functions/domain/memberships/refunds.js';
 import { sellMembership } from '../../../functions/domain/memberships/sale.js';
 import { ReasonError } from '../../../functions/domain/ReasonError.js';
 import { assertAccountInvariants, assertTotals, listUsableDates } from '../../support/accountInvariants.js';
@@ -29,7 +29,7 @@ const RULES = {
   changePlan: (account, { sale, membershipId }, context) =>
     changePlan(account, { ...sale, membershipId }, context),
   startCheckout: (account, { sale }, context) => startCheckout(account, sale, context),
-  ...{ settleCheckout, failCheckout, reserveRefund, settleRefund, releaseRefund },
+  ...{ settleCheckout, failCheckout, reserveRefund, settleRefund, failRefund },
   ...{ applyClosure, checkIn, undoCheckIn, mergeAccounts },
 };
 

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { randomUUID } from 'node:crypto';
+import { describe, test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '../../../functions/domain/calendar.js';
 import { createPaymentFixtures, LATE_CARD, UNREFUNDABLE_CARD } from '../../support/createPaymentFixtures.js';
 import { createTestServer } from '../../support/createTestServer.js';
 
 const server = await createTestServer();
-const { provider, createOnlineGym, buyPlan, readStatuses, listRefundedAmounts } =
+const { provider, createOnlineGym, startCheckout, submitCard, buyPlan, readStatuses, listRefundedAmounts } =
   createPaymentFixtures(server);
 const gym = await createOnlineGym({ priceMinor: 5000 });
 
@@ -15,7 +16,13 @@ function requestRefund({ transactionId }, amountMinor, fields) {
 
 async function deliverRefundEvent({ transactionId }, type) {
   const [{ reference }] = await server.list('providerRefunds', { transactionId });
-  await provider.deliverEvent({ eventId: `${reference}-${type}`, type, reference });
+  await provider.deliverEvent({ eventId: randomUUID(), type, reference });
+}
+
+function listFailureEmails({ transactionId }) {
+  return server.outbox
+    .list('email')
+    .filter(({ subject, text }) => subject === 'A refund failed' && text.includes(transactionId));
 }
 
 test('a partial refund only updates refundedMinor', async () => {
@@ -108,4 +115,83 @@ test("a refund that settles later keeps the owner's note", async () => {
     type: 'refunded',
   });
   assert.equal(note, 'Sauna was closed');
+});
+
+describe('a refund that fails after it had succeeded', () => {
+  async function createFailedRefund(sellingGym = gym) {
+    const checkout = await buyPlan(sellingGym);
+    await sellingGym.call('refund', { transactionId: checkout.transactionId, amountMinor: 5000 });
+    server.clock.advance(3 * DAY_MS);
+    await deliverRefundEvent(checkout, 'refund_failed');
+    return checkout;
+  }
+
+  test('is removed from the totals', async () => {
+    const otherGym = await createOnlineGym({ priceMinor: 5000 });
+    await createFailedRefund(otherGym);
+    const [totals] = await server.list('gymTotals', { gymId: otherGym.gymId, period: 'all' });
+    assert.deepEqual([totals.netMinor, totals.refundedMinor], [5000, 0]);
+  });
+
+  test('stays failed when its success event arrives last', async () => {
+    const checkout = await createFailedRefund();
+    await deliverRefundEvent(checkout, 'refund_succeeded');
+    assert.deepEqual(await readStatuses(checkout), { transaction: 'succeeded', membership: 'active' });
+  });
+
+  test('can be requested again', async () => {
+    const checkout = await createFailedRefund();
+    await requestRefund(checkout, 5000);
+    assert.deepEqual(await readStatuses(checkout), { transaction: 'refunded', membership: 'refunded' });
+  });
+
+  test('is reported to the owner once', async () => {
+    const checkout = await createFailedRefund();
+    await deliverRefundEvent(checkout, 'refund_failed');
+    const emails = listFailureEmails(checkout);
+    assert.deepEqual(
+      emails.map(({ to }) => to),
+      [gym.owner.email],
+    );
+    assert.match(emails[0].text, /\$50\.00/);
+  });
+
+  test('is reported to an owner who has turned notifications off', async () => {
+    const otherGym = await createOnlineGym({ priceMinor: 5000 });
+    const toggles = { 'notifications.sales': false, 'notifications.email': false };
+    await server.db.doc(`users/${otherGym.owner.uid}`).update(toggles);
+    assert.equal(listFailureEmails(await createFailedRefund(otherGym)).length, 1);
+  });
+});
+
+describe('an automatic refund that fails after it had succeeded', () => {
+  async function createFailedAutomaticRefund() {
+    const checkout = await startCheckout(gym);
+    await provider.deliverEvent({ ...(await submitCard(checkout)), amountMinor: 100 });
+    await deliverRefundEvent(checkout, 'refund_failed');
+    return checkout;
+  }
+
+  async function readRefundStatus({ transactionId }) {
+    return (await server.read('transactions', transactionId)).refunds[0].status;
+  }
+
+  test('is pending until its retry on the next day', async () => {
+    const checkout = await createFailedAutomaticRefund();
+    assert.equal(await readRefundStatus(checkout), 'pending');
+    server.clock.advance(DAY_MS);
+    await server.runJob('reconcileRefunds');
+    assert.equal(await readRefundStatus(checkout), 'succeeded');
+  });
+
+  test('is reported to the owner', async () => {
+    assert.equal(listFailureEmails(await createFailedAutomaticRefund()).length, 1);
+  });
+});
+
+test('a pending refund that fails is reported to the owner', async () => {
+  const checkout = await buyPlan(gym, { card: LATE_CARD });
+  await requestRefund(checkout, 5000);
+  await deliverRefundEvent(checkout, 'refund_failed');
+  assert.equal(listFailureEmails(checkout).length, 1);
 });
