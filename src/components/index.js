@@ -1,5 +1,5 @@
 // The component kit.
-export { askConfirmation, showToast } from '../stores/feedback';
+export { askConfirmation, showErrorToast, showToast } from '../stores/feedback';
 export { default as ActionSheet } from './ActionSheet';
 export { default as Avatar } from './Avatar';
 export { default as Badge } from './Badge';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../i18n/translateError';
-import { askConfirmation, showToast } from '../stores/feedback';
+import { askConfirmation, showErrorToast, showToast } from '../stores/feedback';
 import { useAction } from './useAction';
 
 const INACTIVE_STANDINGS = ['expired', 'no_plan'];
@@ -11,7 +10,7 @@ export function useCustomerArchive({ id, gymId, name, standing, owedMinor }) {
 
   async function setArchived(isArchived) {
     const { ok, error } = await action.run({ gymId, customerId: id, isArchived });
-    if (!ok) showToast(translateError(t, error), { tone: 'danger' });
+    if (!ok) showErrorToast(error);
     return ok;
   }
 

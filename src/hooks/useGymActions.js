@@ -1,7 +1,7 @@
 import * as WebBrowser from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { showToast } from '../components';
+import { showToast } from '../stores/feedback';
 import { useSession } from '../stores/session';
 import { useOpenScreen } from './useOpenScreen';
 import { useSavedGyms } from './useSavedGyms';

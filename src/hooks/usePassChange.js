@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { askConfirmation, showToast } from '../components';
-import { translateError } from '../i18n/translateError';
+import { askConfirmation, showErrorToast, showToast } from '../stores/feedback';
 import { useAction } from './useAction';
 
 /** Returns a function that confirms, then calls `endpointName`: 'reissuePass' or 'unlinkCustomer'. */
@@ -18,6 +17,6 @@ export function usePassChange(endpointName, { id: customerId, gymId, name }) {
     if (!isConfirmed) return;
     const { ok, error } = await action.run({ gymId, customerId });
     if (ok) showToast(t(`desk.pass.${endpointName}.success`));
-    else showToast(translateError(t, error), { tone: 'danger' });
+    else showErrorToast(error);
   };
 }

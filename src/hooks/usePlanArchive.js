@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../i18n/translateError';
-import { showToast } from '../stores/feedback';
+import { showErrorToast, showToast } from '../stores/feedback';
 import { useAction } from './useAction';
 
 /** Archives and restores plans, and reports each result in a toast. */
@@ -12,7 +11,7 @@ export function usePlanArchive() {
   async function runForPlan(action, plan, successMessage, toastOptions) {
     const { ok, error } = await action.run({ gymId: plan.gymId, planId: plan.id });
     if (ok) showToast(successMessage, toastOptions);
-    else showToast(translateError(t, error), { tone: 'danger' });
+    else showErrorToast(error);
   }
 
   function restorePlan(plan) {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components';
-import { translateError } from '../i18n/translateError';
 import { getMembershipQuery } from '../services/backend/passes';
 import { printHtml } from '../services/device/print';
+import { showErrorToast } from '../stores/feedback';
 import { renderPassHtml } from '../utils/renderPass';
 import { useAction } from './useAction';
 import { useOwnerGym } from './useOwnerGym';
@@ -29,6 +28,6 @@ export function usePrintPass(customer) {
 
   return async function printPass() {
     const { ok, error } = await action.run();
-    if (!ok) showToast(translateError(t, error), { tone: 'danger' });
+    if (!ok) showErrorToast(error);
   };
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../i18n/translateError';
-import { showToast } from '../stores/feedback';
+import { showErrorToast, showToast } from '../stores/feedback';
 import { useAction } from './useAction';
 import { useAdmissionText } from './useAdmissionText';
 import { useShowSuccess } from './useShowSuccess';
@@ -15,7 +14,7 @@ export function useRecordCheckIn(customer) {
   return async function checkInCustomer() {
     const { ok, data: result, error } = await action.run({ gymId: customer.gymId, customerId: customer.id });
     if (!ok) {
-      showToast(translateError(t, error), { tone: 'danger' });
+      showErrorToast(error);
     } else if (result.reason) {
       const lines = [t(`desk.verdicts.${result.reason}`), formatRefusal(result)];
       showToast(lines.join('\n'), { tone: 'danger' });

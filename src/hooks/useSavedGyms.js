@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components';
-import { translateError } from '../i18n/translateError';
 import { convertError } from '../services/backend/convertError';
 import { getSavedGymsQuery, MAX_SAVED_GYMS, saveGym, unsaveGym } from '../services/backend/discover';
 import { playSelectionHaptic } from '../services/device/haptics';
 import { useServices } from '../services/ServicesContext';
 import { useConnection } from '../stores/connection';
+import { showErrorToast, showToast } from '../stores/feedback';
 import { getQueryKey, queryClient } from '../stores/queryCache';
 import { useSession } from '../stores/session';
 import { storeGym } from './useGym';
@@ -46,7 +45,7 @@ export function useSavedGyms() {
     const writeChange = isSaved ? saveGym : unsaveGym;
     writeChange(backend, { userId, gymId, savedAt: clock.now() }).catch((error) => {
       updateStoredList(userId, gymId, !isSaved);
-      showToast(translateError(t, convertError(error)), { tone: 'danger' });
+      showErrorToast(convertError(error));
     });
     return true;
   }

@@ -1,7 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
-import { showToast } from '../components';
+import { showToast } from '../stores/feedback';
 
 /** Returns a function that opens the share sheet, or copies `url` in a browser that has none. */
 export function useShareLink() {

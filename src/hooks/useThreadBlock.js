@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../i18n/translateError';
-import { askConfirmation, showToast } from '../stores/feedback';
+import { askConfirmation, showErrorToast } from '../stores/feedback';
 import { useAction } from './useAction';
 
 /** Returns `{ blockThread, unblockThread }` for the thread with `name`. Blocking asks for confirmation. */
@@ -10,7 +9,7 @@ export function useThreadBlock(threadKey, name) {
 
   async function setBlocked(isBlocked) {
     const { error } = await run({ ...threadKey, isBlocked });
-    if (error) showToast(translateError(t, error), { tone: 'danger' });
+    if (error) showErrorToast(error);
   }
 
   async function blockThread() {

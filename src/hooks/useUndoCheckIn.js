@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components';
+import { showToast } from '../stores/feedback';
 import { useAction } from './useAction';
 import { useOwnerGym } from './useOwnerGym';
 

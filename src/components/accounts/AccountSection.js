@@ -1,12 +1,11 @@
 // Profile's rows for the account itself: its details, its data and its deletion.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, SectionHeader, showToast } from '..';
+import { ListRow, RowGroup, SectionHeader, showErrorToast } from '..';
 import { useAction } from '../../hooks/useAction';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { translateError } from '../../i18n/translateError';
 import { saveTextFile } from '../../services/device/files';
 import AccountSheet from './AccountSheet';
 
@@ -25,7 +24,7 @@ export default function AccountSection({ profile }) {
 
   async function downloadData() {
     const { ok, error } = await download.run();
-    if (!ok) showToast(translateError(t, error), { tone: 'danger' });
+    if (!ok) showErrorToast(error);
   }
 
   return (

@@ -1,6 +1,6 @@
 // One entry of a customer's history. A payment opens its transaction, and a note can be deleted.
 import { useTranslation } from 'react-i18next';
-import { askConfirmation, IconButton, ListRow, showToast } from '..';
+import { askConfirmation, IconButton, ListRow, showErrorToast } from '..';
 import { getLocalDate } from '../../../functions/domain/calendar';
 import { useAction } from '../../hooks/useAction';
 import { useCustomerText } from '../../hooks/useCustomerText';
@@ -8,7 +8,6 @@ import { useDescribeCustomerEvent } from '../../hooks/useDescribeCustomerEvent';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
-import { translateError } from '../../i18n/translateError';
 
 export default function CustomerEventRow({ event }) {
   const { t } = useTranslation();
@@ -36,7 +35,7 @@ export default function CustomerEventRow({ event }) {
     });
     if (!isConfirmed) return;
     const { ok, error } = await deleteAction.run({ gymId: event.gymId, eventId: event.id });
-    if (!ok) showToast(translateError(t, error), { tone: 'danger' });
+    if (!ok) showErrorToast(error);
   }
 
   if (event.type === 'note_added') {

@@ -1,6 +1,7 @@
 // Prints or shares a transaction's receipt. Both work offline.
 import { useTranslation } from 'react-i18next';
-import { Button, Row, showToast } from '..';
+import { convertError } from '../../services/backend/convertError';
+import { Button, Row, showErrorToast } from '..';
 import { useBuildReceipt } from '../../hooks/useBuildReceipt';
 import { useDirection } from '../../hooks/useTheme';
 import { printHtml, shareHtml } from '../../services/device/print';
@@ -13,11 +14,7 @@ export default function ReceiptButtons({ transaction }) {
   const receipt = buildReceipt(transaction);
   const html = renderReceiptHtml(receipt, { language: i18n.language, direction });
 
-  function showFailure(error) {
-    console.error(error);
-    showToast(t('errors.unexpected'), { tone: 'danger' });
-  }
-
+  const showFailure = (error) => showErrorToast(convertError(error));
   const printReceipt = () => printHtml(html).catch(showFailure);
   const shareReceipt = () =>
     shareHtml({ html, title: receipt.title, text: renderReceiptText(receipt) }).catch(showFailure);

@@ -1,8 +1,7 @@
 // Offers to create a customer record for someone who has only written to the gym.
 import { useTranslation } from 'react-i18next';
-import { Row, showToast, Text, TextLink } from '..';
+import { Row, showErrorToast, showToast, Text, TextLink } from '..';
 import { useAction } from '../../hooks/useAction';
-import { translateError } from '../../i18n/translateError';
 
 export default function AddCustomerRow({ thread }) {
   const { t } = useTranslation();
@@ -10,7 +9,7 @@ export default function AddCustomerRow({ thread }) {
 
   async function addCustomer() {
     const { error } = await run({ gymId: thread.gymId, memberId: thread.memberId });
-    if (error) showToast(translateError(t, error), { tone: 'danger' });
+    if (error) showErrorToast(error);
     else showToast(t('messaging.thread.customerAdded', { name: thread.memberName }));
   }
 

@@ -1,9 +1,8 @@
 // One toggle of the profile's `notifications`.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast, SwitchRow } from '..';
+import { showErrorToast, SwitchRow } from '..';
 import { useAction } from '../../hooks/useAction';
-import { translateError } from '../../i18n/translateError';
 import { updateProfile } from '../../services/backend/accounts';
 import { useSession } from '../../stores/session';
 
@@ -31,7 +30,7 @@ export default function NotificationSwitch({ name, hint, isReady = true, onSetUp
     const { error } = await run({ userId, changes: { [`notifications.${name}`]: value } });
     if (!error) return;
     setPendingValue(null);
-    showToast(translateError(t, error), { tone: 'danger' });
+    showErrorToast(error);
   }
 
   return (

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast, SwitchRow } from '..';
+import { showErrorToast, SwitchRow } from '..';
 import { CHANNEL_ICONS } from '../../constants/reminders';
 import { useAction } from '../../hooks/useAction';
 import { useReminderText } from '../../hooks/useReminderText';
-import { translateError } from '../../i18n/translateError';
 
 export default function RuleRow({ rule, onPress }) {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ export default function RuleRow({ rule, onPress }) {
     });
     if (ok) return;
     setRequest(null);
-    showToast(translateError(t, error), { tone: 'danger' });
+    showErrorToast(error);
   }
 
   return (
