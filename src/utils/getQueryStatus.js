@@ -4,3 +4,8 @@ export function getQueryStatus({ data, error, isOnline }) {
   if (!isOnline || error?.reason === 'offline') return 'offline';
   return error ? 'error' : 'loading';
 }
+
+/** Returns whether a query has its answer, which may be that there is nothing. */
+export function isQueryLoaded({ status }) {
+  return status === 'ready' || status === 'empty';
+}

@@ -1,6 +1,7 @@
 // Net takings as bars: the days of one month, or twelve months.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 import { BarChart, Card, Chip, Column, IconButton, QueryState, Row, Skeleton, Text } from '..';
 import { addMonths, listMonthDates } from '../../../functions/domain/books/reports';
 import { getEarliestDate } from '../../../functions/domain/calendar';
@@ -8,7 +9,6 @@ import { getMonth } from '../../../functions/domain/memberships/totals';
 import { useFormat } from '../../hooks/useFormat';
 import { useLiveDocument } from '../../hooks/useLiveQuery';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
-import { hasTotals } from '../../hooks/useRangeTotals';
 import { getTotalsQuery } from '../../services/backend/books';
 
 const CHART_HEIGHT = 150;
@@ -81,7 +81,7 @@ export default function RevenueCard({ today, allTimeQuery }) {
       </Row>
       <Row>
         <Column gap={0} isFlexible>
-          <Text variant="title">{hasTotals(query) ? total : '–'}</Text>
+          <Text variant="title">{isQueryLoaded(query) ? total : '–'}</Text>
           <Text variant="caption" tone="secondary">
             {periodLabel}
           </Text>
@@ -101,7 +101,7 @@ export default function RevenueCard({ today, allTimeQuery }) {
       </Row>
       <QueryState
         isInline
-        query={hasTotals(query) ? { status: 'ready' } : query}
+        query={isQueryLoaded(query) ? { status: 'ready' } : query}
         skeleton={<Skeleton height={CHART_HEIGHT} />}
       >
         <BarChart data={bars} height={CHART_HEIGHT} label={[periodLabel, ...barDescriptions].join('; ')} />

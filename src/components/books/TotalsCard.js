@@ -1,13 +1,13 @@
 // Takings today, this month and in all, net of refunds. Each one sets the date filter.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 import { Card, Column, Row, Text, Touchable } from '..';
 import { getMonth } from '../../../functions/domain/memberships/totals';
 import { MIN_TARGET } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useLiveDocument } from '../../hooks/useLiveQuery';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
-import { hasTotals } from '../../hooks/useRangeTotals';
 import { getTotalsQuery } from '../../services/backend/books';
 
 export default function TotalsCard({ today, allTimeQuery, onSelectPreset }) {
@@ -22,7 +22,7 @@ export default function TotalsCard({ today, allTimeQuery, onSelectPreset }) {
     return (
       <Touchable onPress={() => onSelectPreset(preset)} style={styles.total}>
         <Text weight="bold" {...textProps}>
-          {hasTotals(query) ? formatMoney(amountMinor, gym.currency, { trimZeros: true }) : '–'}
+          {isQueryLoaded(query) ? formatMoney(amountMinor, gym.currency, { trimZeros: true }) : '–'}
         </Text>
         <Text variant="caption" tone="secondary" align={textProps.align}>
           {t(`books.ranges.${preset}`)}

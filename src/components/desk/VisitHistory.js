@@ -1,6 +1,7 @@
 // One person's visits by month, above the selected day's check-ins. `scope` is getMonthVisitsQuery()'s.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 import { Card, Column, IconButton, ListRow, QueryState, Row, RowGroup, Text } from '..';
 import { addDuration } from '../../../functions/domain/calendar';
 import { getMonthStart } from '../../../functions/domain/desk/visitCharts';
@@ -20,7 +21,6 @@ export default function VisitHistory({ scope, renderVisitControl }) {
   const query = useLiveList(getMonthVisitsQuery(scope, monthStart));
   const visitDates = query.data.map(({ date }) => date);
   const selectedDate = visitDates.includes(pressedDate) ? pressedDate : visitDates[0];
-  const isLoaded = query.status === 'ready' || query.status === 'empty';
 
   const moveMonth = (monthCount) => setMonthStart(addDuration(monthStart, monthCount, 'month'));
 
@@ -39,7 +39,7 @@ export default function VisitHistory({ scope, renderVisitControl }) {
               {formatDate(monthStart, 'monthYear')}
             </Text>
             <Text variant="caption" tone="secondary" align="center">
-              {isLoaded ? t('desk.calendar.visits', { count: visitDates.length }) : '–'}
+              {isQueryLoaded(query) ? t('desk.calendar.visits', { count: visitDates.length }) : '–'}
             </Text>
           </Column>
           <IconButton

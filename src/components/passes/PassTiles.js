@@ -1,5 +1,6 @@
 // What is left on a membership, and how often the member has come to its gym.
 import { useTranslation } from 'react-i18next';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 import { Row, StatTile } from '..';
 import { countDaysLeft } from '../../../functions/domain/desk/memberPasses';
 import { getMonthStart } from '../../../functions/domain/desk/visitCharts';
@@ -12,7 +13,6 @@ export default function PassTiles({ membership, gymMemberships, visitScope, toda
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const monthVisits = useLiveList(getMonthVisitsQuery(visitScope, getMonthStart(today)));
-  const isMonthLoaded = monthVisits.status === 'ready' || monthVisits.status === 'empty';
   const visitsLeft = isOpen(membership, today) ? getVisitsLeft(membership) : null;
   const count = visitsLeft ?? countDaysLeft(membership, today);
   const totalVisitCount = gymMemberships.reduce((sum, { visitsUsed }) => sum + visitsUsed, 0);
@@ -31,7 +31,7 @@ export default function PassTiles({ membership, gymMemberships, visitScope, toda
       <StatTile
         icon="flame"
         tone="warning"
-        value={isMonthLoaded ? formatNumber(monthVisits.data.length) : '–'}
+        value={isQueryLoaded(monthVisits) ? formatNumber(monthVisits.data.length) : '–'}
         label={t('passes.tiles.thisMonth')}
         onPress={onOpenVisits}
       />

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 import { ActionSheet, Notice, QueryState, Text } from '..';
 import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -85,9 +86,7 @@ export default function PlanManager({ scrollRef }) {
           </Text>
         )}
       </QueryState>
-      {['ready', 'empty'].includes(query.status) && (
-        <PlanTemplates isCompact={plans.length > 0} onSelect={setEditedPlan} />
-      )}
+      {isQueryLoaded(query) && <PlanTemplates isCompact={plans.length > 0} onSelect={setEditedPlan} />}
       {menuPlan && (
         <ActionSheet
           title={menuPlan.name}

@@ -10,6 +10,7 @@ import { RADII, SPACING } from '../../constants/theme';
 import { useGym, useOpenGym } from '../../hooks/useGym';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 
 export default function CompareScreen({ route }) {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export default function CompareScreen({ route }) {
   const gyms = queries.map((query) => query.data).filter(Boolean);
 
   if (gyms.length < MIN_COMPARED_GYMS) {
-    const unsettledQuery = queries.find(({ status }) => status !== 'ready' && status !== 'empty');
+    const unsettledQuery = queries.find((query) => !isQueryLoaded(query));
     const emptyState = {
       icon: 'git-compare-outline',
       title: t('discover.compare.tooFewTitle'),

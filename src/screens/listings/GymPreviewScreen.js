@@ -5,13 +5,14 @@ import { Notice, QueryState, Screen } from '../../components';
 import GymDetailView from '../../components/discover/GymDetailView';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { useOwnerPlans } from '../../hooks/useOwnerPlans';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 
 export default function GymPreviewScreen() {
   const { t } = useTranslation();
   const gym = useOwnerGym();
   const plansQuery = useOwnerPlans();
 
-  if (!['ready', 'empty'].includes(plansQuery.status)) {
+  if (!isQueryLoaded(plansQuery)) {
     return (
       <Screen title={t('listings.preview.action')}>
         <QueryState query={plansQuery} />

@@ -25,6 +25,7 @@ import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { useOwnerPlans } from '../../hooks/useOwnerPlans';
 import { useSession } from '../../stores/session';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 
 const STATUS_BADGES = {
   draft: { tone: 'neutral', icon: 'eye-off-outline' },
@@ -47,7 +48,7 @@ function ListingOverview({ gym }) {
   const openScreen = useOpenScreen();
   const { data: draft } = useGymDraft();
   const plansQuery = useOwnerPlans();
-  const plans = ['ready', 'empty'].includes(plansQuery.status) ? plansQuery.data : null;
+  const plans = isQueryLoaded(plansQuery) ? plansQuery.data : null;
 
   function openSection(section) {
     if (SCREEN_BY_SECTION[section]) openScreen(SCREEN_BY_SECTION[section]);

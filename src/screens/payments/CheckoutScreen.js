@@ -9,6 +9,7 @@ import { useFetch } from '../../hooks/useFetch';
 import { translateError } from '../../i18n/translateError';
 import { getCheckoutOfferQuery } from '../../services/backend/payments';
 import { playSuccessHaptic } from '../../services/device/haptics';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 
 const OFFER_REFUSALS = ['not_sold_online', 'payments_unavailable', 'renewal_not_open', 'trial_already_used'];
 
@@ -56,9 +57,7 @@ export default function CheckoutScreen({ navigation, route }) {
   }
 
   // The form must not invite a second payment while the state of the first is unknown.
-  const unresolvedQuery = [checkout.payment, offer].find(
-    ({ status }) => status !== 'ready' && status !== 'empty',
-  );
+  const unresolvedQuery = [checkout.payment, offer].find((query) => !isQueryLoaded(query));
   if (unresolvedQuery) {
     return (
       <Screen title={t('payments.checkout.title')} width="narrow">
