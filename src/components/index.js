@@ -44,6 +44,7 @@ export { default as Skeleton } from './Skeleton';
 export { default as SkeletonList } from './SkeletonList';
 export { default as SplitView } from './SplitView';
 export { default as StatTile } from './StatTile';
+export { default as SubmitButton } from './SubmitButton';
 export { default as SwitchRow } from './SwitchRow';
 export { default as Text } from './Text';
 export { default as TextField } from './TextField';

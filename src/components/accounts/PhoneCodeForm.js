@@ -1,7 +1,7 @@
 // Proves that the user has a phone: the number (unless `knownPhone` is given), then the code sent to it.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Notice, Row, Text, TextField, TextLink } from '..';
+import { Button, Column, Row, SubmitButton, Text, TextField, TextLink } from '..';
 import {
   CODE_LENGTH,
   extractCode,
@@ -48,11 +48,9 @@ export default function PhoneCodeForm({ knownPhone, submitLabel, verifyCode, onV
     return (
       <Column>
         <Text variant="heading">{formatPhone(knownPhone)}</Text>
-        <Notice message={request.errorMessage} />
-        <Button
+        <SubmitButton
+          action={request}
           label={t('accounts.phone.sendCode')}
-          size="large"
-          isBusy={request.isBusy}
           onPress={() => sendCode(knownPhone)}
         />
       </Column>

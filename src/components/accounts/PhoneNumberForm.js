@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { getCountryCallingCode } from 'libphonenumber-js/min';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Notice, SelectField, TextField } from '..';
+import { Column, SelectField, SubmitButton, TextField } from '..';
 import { parsePhone } from '../../../functions/domain/phone';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { listCountryOptions } from '../../utils/regionOptions';
@@ -46,13 +46,7 @@ export default function PhoneNumberForm({ action, onSubmit }) {
         onChange={setText}
         onSubmitEditing={submitNumber}
       />
-      <Notice message={action.errorMessage} />
-      <Button
-        label={t('accounts.phone.sendCode')}
-        size="large"
-        isBusy={action.isBusy}
-        onPress={submitNumber}
-      />
+      <SubmitButton action={action} label={t('accounts.phone.sendCode')} onPress={submitNumber} />
     </Column>
   );
 }

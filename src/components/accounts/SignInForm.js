@@ -1,7 +1,7 @@
 // Sign-in by email and password, with the way to reset the password.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, FormField, Notice, TextLink } from '..';
+import { Column, FormField, SubmitButton, TextLink } from '..';
 import { signInSchema } from '../../../functions/domain/accounts/profile';
 import { useAction } from '../../hooks/useAction';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -26,8 +26,7 @@ export default function SignInForm() {
       />
       <FormField control={form.control} name="password" as={PasswordField} onSubmitEditing={submitForm} />
       <TextLink label={t('accounts.reset.link')} onPress={() => setIsResetOpen(true)} />
-      <Notice message={signIn.errorMessage} />
-      <Button label={t('accounts.signIn')} size="large" isBusy={signIn.isBusy} onPress={submitForm} />
+      <SubmitButton action={signIn} label={t('accounts.signIn')} onPress={submitForm} />
       {isResetOpen && (
         <PasswordResetSheet email={form.getValues('email')} onClose={() => setIsResetOpen(false)} />
       )}

@@ -1,7 +1,7 @@
 // Creates an account and its profile. A signed-in account without a profile is asked only for the profile.
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, FormField, Notice, OptionCard, SelectField } from '..';
+import { Button, Column, FormField, OptionCard, SelectField, SubmitButton } from '..';
 import { newProfileSchema, signUpSchema } from '../../../functions/domain/accounts/profile';
 import { LANGUAGE_OPTIONS } from '../../constants/languageOptions';
 import { useAction } from '../../hooks/useAction';
@@ -77,8 +77,7 @@ export default function SignUpForm({ asksForRole }) {
         value={language}
         onChange={setLanguage}
       />
-      <Notice message={signUp.errorMessage} />
-      <Button label={t('accounts.createAccount')} size="large" isBusy={signUp.isBusy} onPress={submitForm} />
+      <SubmitButton action={signUp} label={t('accounts.createAccount')} onPress={submitForm} />
       {!asksForCredentials && (
         <Button label={t('accounts.signOut')} variant="grey" onPress={backend.auth.signOut} />
       )}

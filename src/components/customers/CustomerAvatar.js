@@ -1,6 +1,6 @@
 // A customer's photo, or their initials.
 import { StyleSheet } from 'react-native';
-import Avatar from '../Avatar';
+import { Avatar } from '..';
 import PrivatePhoto from '../photos/PrivatePhoto';
 
 export default function CustomerAvatar({ customer, ...avatarProps }) {

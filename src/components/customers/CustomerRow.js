@@ -1,6 +1,6 @@
 // A customer in a list: avatar, name, summary, and their standing unless a `control` takes its place.
 import { useCustomerText } from '../../hooks/useCustomerText';
-import ListRow from '../ListRow';
+import { ListRow } from '..';
 import CustomerAvatar from './CustomerAvatar';
 import StandingBadge from './StandingBadge';
 

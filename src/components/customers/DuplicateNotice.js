@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCustomerText } from '../../hooks/useCustomerText';
 import { useDuplicateCustomers } from '../../hooks/useDuplicateCustomers';
-import Notice from '../Notice';
+import { Notice } from '..';
 
 const MAX_NOTICES = 2;
 

@@ -1,7 +1,7 @@
 // Edits a customer's details. Only changed fields are sent, so another device's changes to the others stay.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, showToast } from '..';
+import { Sheet, showToast, SubmitButton } from '..';
 import { createDetailsFormSchema, getDetailsFormValues } from '../../../functions/domain/customers/details';
 import { buildEdit } from '../../../functions/domain/customers/editDetails';
 import { useAction } from '../../hooks/useAction';
@@ -49,15 +49,7 @@ export default function EditCustomerSheet({ customer, onClose }) {
       isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <>
-          <Notice message={action.errorMessage} />
-          <Button
-            size="large"
-            label={t('common.save')}
-            isBusy={action.isBusy}
-            onPress={form.handleSubmit(saveCustomer)}
-          />
-        </>
+        <SubmitButton action={action} label={t('common.save')} onPress={form.handleSubmit(saveCustomer)} />
       }
     >
       <NewCustomerFields form={form} customerId={customer.id} />

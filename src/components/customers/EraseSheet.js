@@ -1,7 +1,7 @@
 // Explains what erasing a customer removes and keeps, and asks for an explicit confirmation.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Checkbox, ListRow, Notice, RowGroup, Sheet, showToast } from '..';
+import { Checkbox, ListRow, Notice, RowGroup, Sheet, showToast, SubmitButton } from '..';
 import { useAction } from '../../hooks/useAction';
 import { useCustomerText } from '../../hooks/useCustomerText';
 
@@ -31,13 +31,11 @@ export default function EraseSheet({ customer, onErased, onClose }) {
             value={isAcknowledged}
             onChange={setIsAcknowledged}
           />
-          <Notice message={action.errorMessage} />
-          <Button
-            size="large"
+          <SubmitButton
+            action={action}
             variant="danger"
             label={t('customers.erase.confirm')}
             isDisabled={!isAcknowledged}
-            isBusy={action.isBusy}
             onPress={eraseCustomer}
           />
         </>

@@ -1,8 +1,7 @@
 // Name, phone and email, bound to `customer.*` of `form`, with a warning of likely duplicates.
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Column from '../Column';
-import FormField from '../FormField';
+import { Column, FormField } from '..';
 import DuplicateNotice from './DuplicateNotice';
 
 // Autofill would offer the owner's own details.

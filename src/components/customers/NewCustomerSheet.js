@@ -1,6 +1,6 @@
 // Adds a customer without selling a plan.
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, showToast } from '..';
+import { Sheet, showToast, SubmitButton } from '..';
 import {
   createDetailsFormSchema,
   EMPTY_CUSTOMER_DETAILS,
@@ -38,15 +38,11 @@ export default function NewCustomerSheet({ initialValues, onAdded, onClose }) {
       isDirty={form.formState.isDirty || Object.values(initialValues).some(Boolean)}
       onClose={onClose}
       footer={
-        <>
-          <Notice message={action.errorMessage} />
-          <Button
-            size="large"
-            label={t('customers.form.addButton')}
-            isBusy={action.isBusy}
-            onPress={form.handleSubmit(addCustomer)}
-          />
-        </>
+        <SubmitButton
+          action={action}
+          label={t('customers.form.addButton')}
+          onPress={form.handleSubmit(addCustomer)}
+        />
       }
     >
       <NewCustomerFields form={form} onUseExisting={(customer) => showCustomer(customer.id)} />

@@ -1,7 +1,7 @@
 // The one status that an owner should see first: archived, then money owed, then the membership's standing.
 import { useTranslation } from 'react-i18next';
 import { useCustomerText } from '../../hooks/useCustomerText';
-import Badge from '../Badge';
+import { Badge } from '..';
 
 const STANDING_BADGES = {
   active: { tone: 'success' },

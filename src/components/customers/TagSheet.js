@@ -1,7 +1,7 @@
 // Adds and removes tags on one or several `customers`. Tags that are not touched stay as they are.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipRow, IconButton, Notice, Sheet, showToast, TextField } from '..';
+import { Chip, ChipRow, IconButton, Sheet, showToast, SubmitButton, TextField } from '..';
 import { changeTags, findTag, MAX_TAG_LENGTH, tagSchema } from '../../../functions/domain/customers/tags';
 import { useAction } from '../../hooks/useAction';
 import { useFetch } from '../../hooks/useFetch';
@@ -74,12 +74,7 @@ export default function TagSheet({ customers, onSaved, onClose }) {
       }
       isDirty={choices.size > 0 || tagText !== ''}
       onClose={onClose}
-      footer={
-        <>
-          <Notice message={action.errorMessage} />
-          <Button size="large" label={t('common.save')} isBusy={action.isBusy} onPress={saveTags} />
-        </>
-      }
+      footer={<SubmitButton action={action} label={t('common.save')} onPress={saveTags} />}
     >
       {tags.length > 0 && <ChipRow isWrapping>{tags.map(renderChip)}</ChipRow>}
       <TextField

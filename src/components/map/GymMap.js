@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useStyles } from '../../hooks/useTheme';
-import DirectionView from '../DirectionView';
+import { DirectionView } from '..';
 import MapCanvas from './MapCanvas';
 
 export default function GymMap({ accessibilityLabel, style, children, ...canvasProps }) {

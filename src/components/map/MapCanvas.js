@@ -8,8 +8,7 @@ import { usePalette } from '../../hooks/useTheme';
 import { useServices } from '../../services/ServicesContext';
 import { clusterPins } from '../../utils/clusterPins';
 import { clampZoom, getPixelsPerKm, MAX_ZOOM } from '../../utils/mapProjection';
-import Column from '../Column';
-import IconButton from '../IconButton';
+import { Column, IconButton } from '..';
 import MapPin from './MapPin';
 
 const NO_PINS = [];

@@ -2,8 +2,7 @@
 import { View } from 'react-native';
 import { MIN_TARGET, RADII, SPACING } from '../../constants/theme';
 import { usePalette, useStyles } from '../../hooks/useTheme';
-import Icon from '../Icon';
-import Text from '../Text';
+import { Icon, Text } from '..';
 
 export default function MapPin({ kind, label, isSelected = false }) {
   const palette = usePalette();

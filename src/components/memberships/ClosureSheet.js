@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { askConfirmation, Button, Notice, Sheet, Text } from '..';
+import { askConfirmation, Notice, Sheet, SubmitButton, Text } from '..';
 import { countRangeDays } from '../../../functions/domain/memberships/schedule';
 import { closureSchema } from '../../../functions/domain/memberships/schemas';
 import { useAction } from '../../hooks/useAction';
@@ -45,11 +45,9 @@ export default function ClosureSheet({ onClose }) {
   const footer = (
     <>
       {dayCount > 0 && <Notice tone="info" message={message} />}
-      <Notice message={action.errorMessage} />
-      <Button
+      <SubmitButton
+        action={action}
         label={t('memberships.closure.submit')}
-        size="large"
-        isBusy={action.isBusy}
         onPress={handleSubmit(extendEveryone)}
       />
     </>

@@ -1,10 +1,9 @@
 // Reports a received message to the operator.
 import { useTranslation } from 'react-i18next';
-import { Sheet } from '..';
+import { Sheet, SubmitButton } from '..';
 import { createPreview } from '../../../functions/domain/messaging/threads';
 import { useReportForm } from '../../hooks/useReportForm';
 import ReportFields from './ReportFields';
-import ReportFooter from './ReportFooter';
 
 export default function ReportMessageSheet({ message, onClose }) {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export default function ReportMessageSheet({ message, onClose }) {
       subtitle={createPreview(message.text) || t('messaging.photo')}
       isDirty={report.hasNote}
       onClose={onClose}
-      footer={<ReportFooter report={report} />}
+      footer={<SubmitButton action={report} label={t('messaging.report.submit')} onPress={report.submit} />}
     >
       <ReportFields report={report} />
     </Sheet>

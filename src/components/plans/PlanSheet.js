@@ -1,6 +1,6 @@
 // Creates or edits a plan. A `plan` without an id only supplies the starting values.
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, showToast } from '..';
+import { Sheet, showToast, SubmitButton } from '..';
 import { createPlanFormSchema, getPlanFormValues } from '../../../functions/domain/listings/planForm';
 import { useAction } from '../../hooks/useAction';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
@@ -28,15 +28,11 @@ export default function PlanSheet({ plan, onClose }) {
   }
 
   const footer = (
-    <>
-      <Notice message={action.errorMessage} />
-      <Button
-        label={plan.needsPrice ? t('plans.saveAndRestore') : t('plans.save')}
-        size="large"
-        isBusy={action.isBusy}
-        onPress={handleSubmit(savePlan)}
-      />
-    </>
+    <SubmitButton
+      action={action}
+      label={plan.needsPrice ? t('plans.saveAndRestore') : t('plans.save')}
+      onPress={handleSubmit(savePlan)}
+    />
   );
 
   return (

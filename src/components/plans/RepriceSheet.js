@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { Button, FormField, Notice, Row, Sheet } from '..';
+import { FormField, Row, Sheet, SubmitButton } from '..';
 import { createMoneyTextSchema } from '../../../functions/domain/money';
 import { useAction } from '../../hooks/useAction';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
@@ -56,15 +56,11 @@ export default function RepriceSheet({ currency, plans, onChanged, onClose }) {
   );
 
   const footer = (
-    <>
-      <Notice message={action.errorMessage} />
-      <Button
-        label={t('plans.currency.confirm')}
-        size="large"
-        isBusy={action.isBusy}
-        onPress={handleSubmit(changeCurrency)}
-      />
-    </>
+    <SubmitButton
+      action={action}
+      label={t('plans.currency.confirm')}
+      onPress={handleSubmit(changeCurrency)}
+    />
   );
 
   return (

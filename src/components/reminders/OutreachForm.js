@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { askConfirmation, Button, Column, FormField, Notice, Screen, SectionHeader } from '..';
+import { askConfirmation, Column, FormField, Screen, SectionHeader, SubmitButton } from '..';
 import { MAX_RECIPIENT_COUNT } from '../../../functions/domain/reminders/outreach';
 import { SPACING } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
@@ -63,12 +63,10 @@ export default function OutreachForm({ initial }) {
       width={isWide ? 'wide' : 'regular'}
       footer={
         <Column gap="sm" style={isWide && styles.wideFooter}>
-          <Notice message={createAction.errorMessage} />
-          <Button
-            size="large"
+          <SubmitButton
+            action={createAction}
             icon={isLater ? 'time-outline' : 'paper-plane-outline'}
             label={isLater ? t('reminders.editor.schedule') : sendLabel}
-            isBusy={createAction.isBusy}
             isDisabled={isRefused}
             onPress={form.handleSubmit(submitOutreach)}
           />

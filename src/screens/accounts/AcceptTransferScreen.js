@@ -1,6 +1,6 @@
 // The recipient's side of a gym transfer, opened by the owner's link.
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Notice, QueryState, Screen, showToast, Text } from '../../components';
+import { EmptyState, QueryState, Screen, showToast, SubmitButton, Text } from '../../components';
 import TransferEffects from '../../components/accounts/TransferEffects';
 import { useAction } from '../../hooks/useAction';
 import { useFetch } from '../../hooks/useFetch';
@@ -23,15 +23,7 @@ export default function AcceptTransferScreen({ navigation, route }) {
   }
 
   const footer = preview.data && (
-    <>
-      <Notice message={acceptance.errorMessage} />
-      <Button
-        label={t('accounts.transfer.accept')}
-        size="large"
-        isBusy={acceptance.isBusy}
-        onPress={acceptTransfer}
-      />
-    </>
+    <SubmitButton action={acceptance} label={t('accounts.transfer.accept')} onPress={acceptTransfer} />
   );
 
   return (

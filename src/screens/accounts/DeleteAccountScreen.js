@@ -11,6 +11,7 @@ import {
   Screen,
   Sheet,
   showToast,
+  SubmitButton,
   Text,
 } from '../../components';
 import IdentityGate from '../../components/accounts/IdentityGate';
@@ -90,12 +91,10 @@ export default function DeleteAccountScreen() {
         <Sheet title={t('accounts.deletion.confirmTitle')} onClose={() => setIsConfirming(false)}>
           <IdentityGate>
             <Text tone="secondary">{t('accounts.deletion.confirmMessage')}</Text>
-            <Notice message={deletion.errorMessage} />
-            <Button
+            <SubmitButton
+              action={deletion}
               label={t('accounts.deletion.confirm')}
               variant="danger"
-              size="large"
-              isBusy={deletion.isBusy}
               onPress={confirmDeletion}
             />
           </IdentityGate>

@@ -2,7 +2,17 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListRow, Notice, Screen, Sheet, showToast, Text } from '../../components';
+import {
+  Button,
+  Card,
+  ListRow,
+  Notice,
+  Screen,
+  Sheet,
+  showToast,
+  SubmitButton,
+  Text,
+} from '../../components';
 import IdentityGate from '../../components/accounts/IdentityGate';
 import TransferEffects from '../../components/accounts/TransferEffects';
 import { useAction } from '../../hooks/useAction';
@@ -97,13 +107,7 @@ export default function TransferGymScreen() {
         <Sheet title={t('accounts.transfer.title')} onClose={() => setIsConfirming(false)}>
           <IdentityGate>
             <Text tone="secondary">{t('accounts.transfer.linkHint')}</Text>
-            <Notice message={offer.errorMessage} />
-            <Button
-              label={t('accounts.transfer.create')}
-              size="large"
-              isBusy={offer.isBusy}
-              onPress={createLink}
-            />
+            <SubmitButton action={offer} label={t('accounts.transfer.create')} onPress={createLink} />
           </IdentityGate>
         </Sheet>
       )}

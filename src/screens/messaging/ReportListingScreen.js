@@ -1,8 +1,7 @@
 // Reports a gym's listing to the operator.
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components';
+import { Screen, SubmitButton } from '../../components';
 import ReportFields from '../../components/messaging/ReportFields';
-import ReportFooter from '../../components/messaging/ReportFooter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useReportForm } from '../../hooks/useReportForm';
@@ -18,7 +17,7 @@ export default function ReportListingScreen({ route }) {
     <Screen
       title={t('messaging.report.listingTitle')}
       width="narrow"
-      footer={<ReportFooter report={report} />}
+      footer={<SubmitButton action={report} label={t('messaging.report.submit')} onPress={report.submit} />}
     >
       <ReportFields report={report} />
     </Screen>
