@@ -1,4 +1,0 @@
-export default [
-  { name: 'Customers', path: 'customers', access: 'owner' },
-  { name: 'Customer', path: 'customers/:customerId', access: 'owner' },
-];

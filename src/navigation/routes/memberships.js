@@ -1,1 +1,0 @@
-export default [{ name: 'Receipt', path: 'receipts/:transactionId', access: 'user' }];
