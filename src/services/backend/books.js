@@ -5,6 +5,7 @@ import {
   sumTotals,
 } from '../../../functions/domain/books/reports.js';
 import { getTotalsId } from '../../../functions/domain/memberships/totals.js';
+import { buildGymQuery } from './buildGymQuery.js';
 
 export function getTotalsQuery(gymId, period) {
   return {
@@ -61,7 +62,6 @@ export async function fetchExportRows(backend, input, onProgress) {
 export function getAllPlansQuery(gymId, expectedPlanIds = []) {
   return {
     key: ['allPlans', gymId, expectedPlanIds],
-    fetch: (backend) =>
-      backend.fetchDocuments(query(collection(backend.db, 'plans'), where('gymId', '==', gymId))),
+    fetch: (backend) => backend.fetchDocuments(buildGymQuery(backend.db, 'plans', gymId)),
   };
 }

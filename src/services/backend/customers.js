@@ -1,22 +1,14 @@
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { doc, limit, orderBy, query, where } from 'firebase/firestore';
 import { CUSTOMER_FILTERS, CUSTOMER_SORTS } from '../../../functions/domain/customers/listOptions.js';
 import { getTagKey } from '../../../functions/domain/customers/tags.js';
+import { buildGymQuery } from './buildGymQuery.js';
 
 export const CUSTOMER_PAGE_SIZE = 30;
 
 const MAX_DUPLICATES = 5;
 
-function buildCustomersQuery(db, gymId, ...constraints) {
-  return query(collection(db, 'customers'), where('gymId', '==', gymId), ...constraints);
-}
-
 function buildHistoryQuery(db, collectionName, { id, gymId }) {
-  return query(
-    collection(db, collectionName),
-    where('gymId', '==', gymId),
-    where('customerId', '==', id),
-    orderBy('at', 'desc'),
-  );
+  return buildGymQuery(db, collectionName, gymId, where('customerId', '==', id), orderBy('at', 'desc'));
 }
 
 export function getCustomerQuery(customerId) {
@@ -31,7 +23,7 @@ export function getCustomerListQuery(gymId, { filter = 'all', tag = null, sort =
     : where('filters', 'array-contains', filter);
   return {
     key: ['customers', gymId, filter, tag, sort],
-    build: (db) => buildCustomersQuery(db, gymId, condition, orderBy(field, direction)),
+    build: (db) => buildGymQuery(db, 'customers', gymId, condition, orderBy(field, direction)),
     pageSize: CUSTOMER_PAGE_SIZE,
   };
 }
@@ -39,7 +31,7 @@ export function getCustomerListQuery(gymId, { filter = 'all', tag = null, sort =
 export function getLastModifiedCustomerQuery(gymId) {
   return {
     key: ['lastModifiedCustomer', gymId],
-    build: (db) => buildCustomersQuery(db, gymId, orderBy('modifiedAt', 'desc')),
+    build: (db) => buildGymQuery(db, 'customers', gymId, orderBy('modifiedAt', 'desc')),
     pageSize: 1,
   };
 }
@@ -49,7 +41,13 @@ export function getCustomerSearchQuery(gymId, { kind, key }) {
   return {
     key: ['customerSearch', gymId, kind, key],
     build: (db) =>
-      buildCustomersQuery(db, gymId, where(`searchKeys.${kind}`, 'array-contains', key), orderBy('sortName')),
+      buildGymQuery(
+        db,
+        'customers',
+        gymId,
+        where(`searchKeys.${kind}`, 'array-contains', key),
+        orderBy('sortName'),
+      ),
     pageSize: CUSTOMER_PAGE_SIZE,
   };
 }
@@ -63,7 +61,7 @@ export function getDuplicatesQuery(gymId, duplicateKeys) {
   ];
   return {
     key: ['customerDuplicates', gymId, duplicateKeys],
-    fetch: (backend) => backend.fetchDocuments(buildCustomersQuery(backend.db, gymId, ...constraints)),
+    fetch: (backend) => backend.fetchDocuments(buildGymQuery(backend.db, 'customers', gymId, ...constraints)),
     keepPrevious: true,
   };
 }

@@ -1,6 +1,7 @@
-import { collection, orderBy, query, where } from 'firebase/firestore';
+import { orderBy, where } from 'firebase/firestore';
 import { addDuration, DAY_MS, getInstant } from '../../../functions/domain/calendar.js';
 import { CHECK_IN_INTERVAL_MS } from '../../../functions/domain/memberships/admission.js';
+import { buildGymQuery } from './buildGymQuery.js';
 import { getCustomerListQuery } from './customers.js';
 
 const EXPIRING_PAGE_SIZE = 3;
@@ -27,9 +28,10 @@ export function getArrivalsQuery(gym, today) {
   return {
     key: ['arrivals', gym.id, today],
     build: (db) =>
-      query(
-        collection(db, 'customers'),
-        where('gymId', '==', gym.id),
+      buildGymQuery(
+        db,
+        'customers',
+        gym.id,
         where('filters', 'array-contains', 'all'),
         where('lastVisitAt', '>=', getInstant(today, '00:00', gym.timeZone)),
         orderBy('lastVisitAt', 'desc'),
@@ -43,9 +45,10 @@ export function getMonthVisitsQuery({ gymId, timeZone, customerId, memberUserId 
   return {
     key: ['monthVisits', gymId, customerId ?? memberUserId, monthStart],
     build: (db) =>
-      query(
-        collection(db, 'visits'),
-        where('gymId', '==', gymId),
+      buildGymQuery(
+        db,
+        'visits',
+        gymId,
         customerId ? where('customerId', '==', customerId) : where('memberUserId', '==', memberUserId),
         where('at', '>=', getInstant(monthStart, '00:00', timeZone)),
         where('at', '<', getInstant(addDuration(monthStart, 1, 'month'), '00:00', timeZone)),

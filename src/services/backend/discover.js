@@ -3,6 +3,7 @@ import { geohashQueryBounds } from 'geofire-common';
 import { DAY_MS, MINUTE_MS } from '../../../functions/domain/calendar.js';
 import { sortByDistance } from '../../../functions/domain/discover/distance.js';
 import { MAX_ACTIVE_PLANS } from '../../../functions/domain/listings/plans.js';
+import { buildGymQuery } from './buildGymQuery.js';
 
 export const MAX_SAVED_GYMS = 100;
 export const MAX_NAME_MATCHES = 20;
@@ -21,9 +22,10 @@ export function getPublicPlansQuery(gymId) {
   return {
     key: ['publicPlans', gymId],
     build: (db) =>
-      query(
-        collection(db, 'plans'),
-        where('gymId', '==', gymId),
+      buildGymQuery(
+        db,
+        'plans',
+        gymId,
         where('status', '==', 'active'),
         where('listed', '==', true),
         orderBy('sortOrder'),

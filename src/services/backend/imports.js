@@ -1,12 +1,12 @@
-import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import { doc, orderBy } from 'firebase/firestore';
 import { isImportActive } from '../../../functions/domain/imports/status.js';
+import { buildGymQuery } from './buildGymQuery.js';
 
 export function getImportListQuery(gymId) {
   return {
     key: ['imports', gymId],
     pageSize: 10,
-    build: (db) =>
-      query(collection(db, 'imports'), where('gymId', '==', gymId), orderBy('createdAt', 'desc')),
+    build: (db) => buildGymQuery(db, 'imports', gymId, orderBy('createdAt', 'desc')),
   };
 }
 

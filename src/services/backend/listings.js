@@ -1,5 +1,6 @@
-import { collection, doc, orderBy, query, runTransaction, where } from 'firebase/firestore';
+import { doc, orderBy, runTransaction, where } from 'firebase/firestore';
 import { MAX_ACTIVE_PLANS } from '../../../functions/domain/listings/plans.js';
+import { buildGymQuery } from './buildGymQuery.js';
 
 export function getGymDraftQuery(gymId) {
   return { key: ['gymDraft', gymId], build: (db) => doc(db, 'gymDrafts', gymId), persist: true };
@@ -9,13 +10,7 @@ export function getGymDraftQuery(gymId) {
 export function getOwnerPlansQuery(gymId, status) {
   return {
     key: ['ownerPlans', gymId, status],
-    build: (db) =>
-      query(
-        collection(db, 'plans'),
-        where('gymId', '==', gymId),
-        where('status', '==', status),
-        orderBy('sortOrder'),
-      ),
+    build: (db) => buildGymQuery(db, 'plans', gymId, where('status', '==', status), orderBy('sortOrder')),
     pageSize: MAX_ACTIVE_PLANS,
     persist: true,
   };

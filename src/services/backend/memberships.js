@@ -1,14 +1,11 @@
-import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import { doc, orderBy, query, where } from 'firebase/firestore';
+import { buildGymQuery } from './buildGymQuery.js';
 
 const MEMBERSHIP_PAGE_SIZE = 12;
 const ACCOUNT_PAGE_SIZE = 200;
 
 function buildCustomerQuery(db, collectionName, { gymId, customerId }) {
-  return query(
-    collection(db, collectionName),
-    where('gymId', '==', gymId),
-    where('customerId', '==', customerId),
-  );
+  return buildGymQuery(db, collectionName, gymId, where('customerId', '==', customerId));
 }
 
 /** Latest end date first, so that the open memberships lead. */

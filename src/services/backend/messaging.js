@@ -1,6 +1,7 @@
 // A thread key is { gymId, memberId }.
 import { collection, doc, orderBy, query, where } from 'firebase/firestore';
 import { getThreadId } from '../../../functions/domain/messaging/threads.js';
+import { buildGymQuery } from './buildGymQuery.js';
 
 // An Inbox row also reads the person's customer record, so a page costs twice this many reads.
 const THREAD_PAGE_SIZE = 18;
@@ -35,12 +36,7 @@ export function getMessagesQuery({ gymId, memberId }) {
   return {
     key: ['messages', gymId, memberId],
     build: (db) =>
-      query(
-        collection(db, 'messages'),
-        where('gymId', '==', gymId),
-        where('memberId', '==', memberId),
-        orderBy('sequence', 'desc'),
-      ),
+      buildGymQuery(db, 'messages', gymId, where('memberId', '==', memberId), orderBy('sequence', 'desc')),
     pageSize: MESSAGE_PAGE_SIZE,
     persist: true,
   };
@@ -50,8 +46,7 @@ export function getMessagesQuery({ gymId, memberId }) {
 export function getThreadCustomerQuery({ gymId, memberId }) {
   return {
     key: ['threadCustomer', gymId, memberId],
-    build: (db) =>
-      query(collection(db, 'customers'), where('gymId', '==', gymId), where('userId', '==', memberId)),
+    build: (db) => buildGymQuery(db, 'customers', gymId, where('userId', '==', memberId)),
     pageSize: 1,
   };
 }

@@ -1,11 +1,8 @@
-import { collection, doc, orderBy, query, where } from 'firebase/firestore';
+import { doc, orderBy, where } from 'firebase/firestore';
 import { MAX_ACTIVE_PLANS } from '../../../functions/domain/listings/plans.js';
+import { buildGymQuery } from './buildGymQuery.js';
 
 export const DELIVERY_OUTCOMES = ['sent', 'skipped', 'failed'];
-
-function buildGymQuery(db, collectionName, gymId, ...constraints) {
-  return query(collection(db, collectionName), where('gymId', '==', gymId), ...constraints);
-}
 
 /** Includes archived plans, because their memberships still run. */
 export function getEligiblePlansQuery(gymId) {
