@@ -40,7 +40,7 @@ export default function ConfirmDialog({ title, message, confirmLabel, cancelLabe
             <View style={styles.buttons}>
               <Button
                 variant="grey"
-                label={cancelLabel ?? t('kit.cancel')}
+                label={cancelLabel ?? t('common.cancel')}
                 onPress={() => answerConfirmation(false)}
               />
               <Button

@@ -100,7 +100,7 @@ export default function DateTimeField({
         <Sheet
           title={fieldProps.label}
           onClose={() => setIosDraft(null)}
-          footer={<Button size="large" label={t('kit.done')} onPress={() => commitDate(iosDraft)} />}
+          footer={<Button size="large" label={t('common.done')} onPress={() => commitDate(iosDraft)} />}
         >
           <DateTimePicker
             {...pickerProps}

@@ -30,7 +30,7 @@ export default function QueryState({
     title: t(`kit.${status}.title`),
     message: t(`kit.${status}.message`),
   };
-  const retryAction = { label: t('kit.retry'), onPress: () => retry() };
+  const retryAction = { label: t('common.retry'), onPress: () => retry() };
   if (isInline) return <Notice {...failure} action={retryAction} />;
   return <EmptyState {...failure} action={{ ...retryAction, variant: 'grey' }} />;
 }

@@ -22,7 +22,9 @@ export default function ScreenHeader({ title, headerStart, actions, hasBack, onB
   return (
     <Row style={styles.header}>
       <Row style={{ minWidth: actionsWidth }}>
-        {isBackVisible && <IconButton icon="arrow-back" label={t('kit.back')} onPress={onBack ?? goBack} />}
+        {isBackVisible && (
+          <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack ?? goBack} />
+        )}
         {headerStart}
       </Row>
       <Text

@@ -62,7 +62,7 @@ export default function SheetPanel({
               )}
             </Column>
             {action && <TextLink {...action} />}
-            <IconButton icon="close" label={t('kit.close')} onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           {isScrollable ? (
             <ScrollView

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '../../functions/domain/calendar';
-import { useCustomerText } from './useCustomerText';
 import { useFormat } from './useFormat';
+import { useMembershipText } from './useMembershipText';
 import { useOwnerGym } from './useOwnerGym';
 
 /** Returns the front desk's wording, in the zone and currency of the owner's gym. */
@@ -9,7 +9,7 @@ export function useAdmissionText() {
   const { t } = useTranslation();
   const { timeZone } = useOwnerGym();
   const { formatClockTime } = useFormat();
-  const { today, formatAmount, formatShortDate } = useCustomerText();
+  const { today, formatAmount, formatShortDate, formatTimeLeft } = useMembershipText();
 
   function formatRefusal({ cause, date, customer }) {
     if (cause) return t(`desk.causes.${cause}`, { date: date && formatShortDate(date) });
@@ -24,10 +24,8 @@ export function useAdmissionText() {
   }
 
   function formatEnd({ lastCoveredDate }) {
-    const count = countDaysBetween(today, lastCoveredDate);
-    if (count < 0) return t('desk.causes.ended', { date: formatShortDate(lastCoveredDate) });
-    if (count === 0) return t('memberships.card.endsToday');
-    return count === 1 ? t('desk.expiring.endsTomorrow') : t('memberships.card.endsIn', { count });
+    if (lastCoveredDate >= today) return formatTimeLeft(lastCoveredDate);
+    return t('desk.causes.ended', { date: formatShortDate(lastCoveredDate) });
   }
 
   const formatDebt = ({ owedMinor }) => t('desk.result.owes', { amount: formatAmount(owedMinor) });

@@ -29,7 +29,7 @@ export function useCustomerArchive({ id, gymId, name, standing, owedMinor }) {
       }));
     if (!isConfirmed || !(await setArchived(true))) return;
     showToast(t('customers.archive.done', { name }), {
-      action: { label: t('customers.archive.undo'), onPress: restoreCustomer },
+      action: { label: t('common.undo'), onPress: restoreCustomer },
     });
   }
 

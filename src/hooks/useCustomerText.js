@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { addDays, countDaysBetween, getLocalDate } from '../../functions/domain/calendar';
-import { formatPhone } from '../../functions/domain/phone';
 import { useFormat } from './useFormat';
 import { useToday } from './useNow';
 import { useOwnerGym } from './useOwnerGym';
@@ -10,7 +9,7 @@ const NO_BREAK_SPACE = '\u00a0';
 /** Returns the formatters that describe a customer of the owner's gym, in the gym's zone and currency. */
 export function useCustomerText() {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormat();
+  const { formatDate, formatMoney, formatPhone, joinDetails } = useFormat();
   const { timeZone, currency, countryCode } = useOwnerGym();
   const today = useToday(timeZone);
 
@@ -21,10 +20,7 @@ export function useCustomerText() {
     return formatDate(date, style).replaceAll(' ', NO_BREAK_SPACE);
   }
 
-  function formatContact({ phone, email }) {
-    // The isolate marks keep a number's groups in order inside right-to-left text.
-    return phone ? `\u2066${formatPhone(phone, countryCode)}\u2069` : email;
-  }
+  const formatContact = ({ phone, email }) => (phone ? formatPhone(phone, countryCode) : email);
 
   function formatLastVisit({ lastVisitAt }) {
     if (!lastVisitAt) return t('customers.summary.noVisits');
@@ -57,7 +53,7 @@ export function useCustomerText() {
   function formatSummary(customer, sort = 'name') {
     if (!customer.planName) return formatContact(customer) ?? t('customers.summary.noContact');
     const formatDetail = { name: formatStanding, endDate: formatEnd, lastVisit: formatLastVisit }[sort];
-    return t('customers.summary.line', { plan: customer.planName, detail: formatDetail(customer) });
+    return joinDetails([customer.planName, formatDetail(customer)]);
   }
 
   return { today, formatAmount, formatShortDate, formatContact, formatSummary };

@@ -10,6 +10,10 @@ function createFormatters(language, t) {
   return {
     language,
     formatDate: (date, style) => formatDate(date, language, style),
+    formatDateRange: ({ startDate, endDate }, formatBound = (date) => formatDate(date, language)) =>
+      startDate === endDate
+        ? formatBound(startDate)
+        : t('common.dateRange', { start: formatBound(startDate), end: formatBound(endDate) }),
     formatTime: (time) => formatTime(time, language),
     formatNumber: (value, fractionDigits) => formatNumber(value, language, fractionDigits),
     formatMoney: (amountMinor, currency, options) => formatMoney(amountMinor, currency, language, options),

@@ -1,8 +1,8 @@
-import * as WebBrowser from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { showToast } from '../stores/feedback';
 import { useSession } from '../stores/session';
+import { useOpenLink } from './useOpenLink';
 import { useOpenScreen } from './useOpenScreen';
 import { useSavedGyms } from './useSavedGyms';
 import { useShareGym } from './useShareGym';
@@ -21,12 +21,12 @@ function getMapsUrl({ name, lat, lng }) {
 export function useGymActions(gym, isPreview) {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
+  const openLink = useOpenLink();
   const shareGym = useShareGym();
   const { gymIds: savedGymIds, toggleSaved } = useSavedGyms();
   const isOwnGym = useSession((state) => state.userId === gym.ownerId);
 
   const showPreviewToast = () => showToast(t('discover.detail.previewOnly'), { tone: 'info' });
-  const showOpenFailure = () => showToast(t('discover.detail.cannotOpen'), { tone: 'danger' });
   const openMemberScreen = (name, params) =>
     isOwnGym ? showPreviewToast() : openScreen(name, { gymId: gym.id, ...params });
 
@@ -38,11 +38,8 @@ export function useGymActions(gym, isPreview) {
     askAboutPlan: (plan) => openMemberScreen('Thread', { planName: plan.name }),
     buyPlan: (plan) => openMemberScreen('Checkout', { planId: plan.id }),
     reportListing: () => openMemberScreen('ReportListing'),
-    callGym: () => Linking.openURL(`tel:${gym.phone}`).catch(showOpenFailure),
-    openMaps: () => Linking.openURL(getMapsUrl(gym)).catch(showOpenFailure),
-    openWebsite: () =>
-      (Platform.OS === 'web' ? Linking.openURL(gym.website) : WebBrowser.openBrowserAsync(gym.website)).catch(
-        showOpenFailure,
-      ),
+    callGym: () => openLink(`tel:${gym.phone}`),
+    openMaps: () => openLink(getMapsUrl(gym)),
+    openWebsite: () => openLink(gym.website, { staysInApp: true }),
   };
 }

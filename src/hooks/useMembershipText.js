@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { countDaysBetween } from '../../functions/domain/calendar';
 import { useCustomerText } from './useCustomerText';
 import { useFormat } from './useFormat';
 import { useOwnerGym } from './useOwnerGym';
@@ -7,16 +8,20 @@ import { useOwnerGym } from './useOwnerGym';
 export function useMembershipText() {
   const { t } = useTranslation();
   const { currency } = useOwnerGym();
-  const { formatDate, formatMoney } = useFormat();
+  const { formatDate, formatDateRange, formatMoney } = useFormat();
   const { today, formatAmount, formatShortDate } = useCustomerText();
 
   const formatExactAmount = (amountMinor) => formatMoney(amountMinor, currency);
 
-  function formatRange({ startDate, endDate }) {
-    if (startDate === endDate) return formatShortDate(startDate);
-    const isWithinOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-    const formatBound = isWithinOneYear ? formatShortDate : formatDate;
-    return t('memberships.dateRange', { start: formatBound(startDate), end: formatBound(endDate) });
+  function formatRange(range) {
+    const isWithinOneYear = range.startDate.slice(0, 4) === range.endDate.slice(0, 4);
+    return formatDateRange(range, isWithinOneYear ? formatShortDate : formatDate);
+  }
+
+  function formatTimeLeft(endDate) {
+    const count = countDaysBetween(today, endDate);
+    if (count === 0) return t('memberships.card.endsToday');
+    return count === 1 ? t('memberships.card.endsTomorrow') : t('memberships.card.endsIn', { count });
   }
 
   /** `change` is one of the changes that previewRule() returns. */
@@ -33,5 +38,13 @@ export function useMembershipText() {
     return t(`memberships.changes.${type}`, values);
   }
 
-  return { today, formatAmount, formatExactAmount, formatShortDate, formatRange, formatChange };
+  return {
+    today,
+    formatAmount,
+    formatExactAmount,
+    formatShortDate,
+    formatRange,
+    formatTimeLeft,
+    formatChange,
+  };
 }

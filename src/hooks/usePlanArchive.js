@@ -19,7 +19,7 @@ export function usePlanArchive() {
   }
 
   function archivePlan(plan) {
-    const action = { label: t('plans.undo'), onPress: () => restorePlan(plan) };
+    const action = { label: t('common.undo'), onPress: () => restorePlan(plan) };
     return runForPlan(archiving, plan, t('plans.archived', { name: plan.name }), { action });
   }
 

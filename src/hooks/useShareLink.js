@@ -14,7 +14,7 @@ export function useShareLink() {
     } catch (error) {
       if (error.name === 'AbortError') return;
       await Clipboard.setStringAsync(url);
-      showToast(t('discover.detail.linkCopied'));
+      showToast(t('common.linkCopied'));
     }
   };
 }

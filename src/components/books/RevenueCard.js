@@ -57,7 +57,7 @@ export default function RevenueCard({ today, allTimeQuery }) {
   const periodLabel =
     unit === 'day'
       ? formatMonth(lastMonth)
-      : t('books.dateRange', { startDate: formatMonth(firstMonth), endDate: formatMonth(lastMonth) });
+      : t('common.dateRange', { start: formatMonth(firstMonth), end: formatMonth(lastMonth) });
   const barDescriptions = bars
     .filter(({ value }) => value !== 0)
     .map(({ name, value }) => `${name} ${formatMoney(value, gym.currency)}`);

@@ -12,7 +12,7 @@ import { useOwnerGym } from '../../hooks/useOwnerGym';
 export default function CustomerEventRow({ event }) {
   const { t } = useTranslation();
   const { timeZone } = useOwnerGym();
-  const { formatClockTime } = useFormat();
+  const { formatClockTime, joinDetails } = useFormat();
   const { today, formatShortDate } = useCustomerText();
   const describeEvent = useDescribeCustomerEvent();
   const openScreen = useOpenScreen();
@@ -45,7 +45,7 @@ export default function CustomerEventRow({ event }) {
         tone="info"
         title={event.note}
         isUserText
-        hint={t('customers.history.line', { detail: t('customers.note.label'), date: formatEventTime() })}
+        hint={joinDetails([t('customers.note.label'), formatEventTime()])}
         control={
           <IconButton
             variant="plain"
@@ -59,7 +59,7 @@ export default function CustomerEventRow({ event }) {
   }
 
   const { icon, tone, title, detail, amount } = describeEvent(event);
-  const line = detail ? t('customers.history.line', { detail, date: formatEventTime() }) : formatEventTime();
+  const line = joinDetails([detail, formatEventTime()]);
   const { transactionId } = event;
   return (
     <ListRow

@@ -42,7 +42,7 @@ export default function CurrentLocationRow({ onLocated }) {
           message={t(`discover.location.${attemptStatus}`)}
           action={
             canOpenSettings && {
-              label: t('discover.location.openSettings'),
+              label: t('common.openSettings'),
               onPress: () => Linking.openSettings(),
             }
           }

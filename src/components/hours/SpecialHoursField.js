@@ -19,7 +19,7 @@ export default function SpecialHoursField({ value: specialHours, onChange, error
 
   function formatDates({ startDate, endDate }) {
     if (startDate === endDate) return formatDate(startDate);
-    return t('listings.hours.dateRange', {
+    return t('common.dateRange', {
       start: formatDate(startDate, 'dayMonth'),
       end: formatDate(endDate),
     });

@@ -6,6 +6,6 @@ import { useFormat } from '../../hooks/useFormat';
 export default function CountedTextField({ maxLength, value, ...fieldProps }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const hint = t('listings.textLength', { length: formatNumber(value.length), max: formatNumber(maxLength) });
+  const hint = t('common.textLength', { length: formatNumber(value.length), max: formatNumber(maxLength) });
   return <TextField multiline value={value} hint={hint} inputStyle={{ minHeight: 220 }} {...fieldProps} />;
 }

@@ -51,7 +51,7 @@ export default function Composer({ threadKey, recipientName, suggestedText }) {
       )}
       {composer.textLength > COUNTER_THRESHOLD && (
         <Text variant="small" tone="secondary" align="end">
-          {t('messaging.composer.characterCount', {
+          {t('common.textLength', {
             length: formatNumber(composer.textLength),
             max: formatNumber(MAX_MESSAGE_LENGTH),
           })}

@@ -13,8 +13,8 @@ import MembershipStateBadge from './MembershipStateBadge';
 
 export default function MemberMembershipCard({ membership, now, onPress }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const { gymName, plan, startDate, endDate, visitsUsed, timeZone } = membership;
+  const { formatDateRange } = useFormat();
+  const { gymName, plan, startDate, visitsUsed, timeZone } = membership;
   const today = getLocalDate(now, timeZone);
   const state = getMembershipState(membership, today);
   const hasPass = isOpen(membership, today);
@@ -44,9 +44,7 @@ export default function MemberMembershipCard({ membership, now, onPress }) {
       </Row>
       <Row justify="space-between" isWrapping>
         <Text variant="caption" tone="secondary">
-          {startDate === endDate
-            ? formatDate(startDate)
-            : t('memberships.dateRange', { start: formatDate(startDate), end: formatDate(endDate) })}
+          {formatDateRange(membership)}
         </Text>
         <Text variant="label">{formatUsage()}</Text>
       </Row>

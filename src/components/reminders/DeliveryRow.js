@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
 import { Avatar, Badge, ListRow } from '..';
 import { getLocalDate } from '../../../functions/domain/calendar';
 import { STATUS_TONES } from '../../constants/reminders';
@@ -7,6 +8,7 @@ import { useOwnerGym } from '../../hooks/useOwnerGym';
 
 export default function DeliveryRow({ delivery, onPress }) {
   const { t } = useTranslation();
+  const { joinDetails } = useFormat();
   const { timeZone } = useOwnerGym();
   const { formatShortDate } = useCustomerText();
   const { customerName, channel, status, reason, settledAt, createdAt, outreachId } = delivery;
@@ -19,7 +21,7 @@ export default function DeliveryRow({ delivery, onPress }) {
       leading={<Avatar name={name} />}
       title={name}
       isUserText
-      hint={outreachId ? detail : t('reminders.pair', { first: detail, second: date })}
+      hint={outreachId ? detail : joinDetails([detail, date])}
       trailing={<Badge label={t(`reminders.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       onPress={onPress}
     />

@@ -10,7 +10,7 @@ import { DELIVERY_OUTCOMES } from '../../services/backend/reminders';
 
 export default function OutreachCard({ outreach, isSelected, onPress }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { formatDateTime, joinDetails } = useFormat();
   const { formatAudience } = useReminderText();
   const { timeZone } = useOwnerGym();
   const { audience, planName, channel, scheduledAt, template } = outreach;
@@ -22,11 +22,7 @@ export default function OutreachCard({ outreach, isSelected, onPress }) {
       <Row gap="gap">
         <IconTile icon={CHANNEL_ICONS[channel]} tone={state === 'cancelled' ? 'neutral' : 'accent'} />
         <Column gap={0} isFlexible>
-          <Text variant="bodyStrong">
-            {planName
-              ? t('reminders.pair', { first: formatAudience(audience), second: planName })
-              : formatAudience(audience)}
-          </Text>
+          <Text variant="bodyStrong">{joinDetails([formatAudience(audience), planName])}</Text>
           <Text variant="caption" tone="secondary">
             {formatDateTime(scheduledAt, timeZone, 'dayMonth')}
           </Text>

@@ -51,7 +51,7 @@ export default function TransferGymScreen() {
 
   async function copyLink() {
     await setStringAsync(link);
-    showToast(t('accounts.transfer.copied'));
+    showToast(t('common.linkCopied'));
   }
 
   const footer = (

@@ -10,12 +10,12 @@ import TotalsCard from '../../components/books/TotalsCard';
 import TransactionDetail from '../../components/books/TransactionDetail';
 import TransactionFilters from '../../components/books/TransactionFilters';
 import TransactionRow from '../../components/books/TransactionRow';
+import { useFormat } from '../../hooks/useFormat';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLiveDocument, useLiveList } from '../../hooks/useLiveQuery';
 import { useToday } from '../../hooks/useNow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
-import { useRangeLabel } from '../../hooks/useRangeLabel';
 import { useRouteRequest } from '../../hooks/useRouteRequest';
 import { getTotalsQuery, getTransactionListQuery } from '../../services/backend/books';
 
@@ -24,6 +24,7 @@ const VIEWS = ['payments', 'report'];
 
 export default function TransactionsScreen() {
   const { t } = useTranslation();
+  const { formatDateRange } = useFormat();
   const gym = useOwnerGym();
   const today = useToday(gym.timeZone);
   const isWide = useIsWide();
@@ -40,7 +41,7 @@ export default function TransactionsScreen() {
 
   const { dates, method, status } = filters;
   const range = dates.customRange ?? RANGE_PRESETS[dates.preset](today);
-  const rangeLabel = useRangeLabel(dates);
+  const rangeLabel = dates.preset ? t(`books.ranges.${dates.preset}`) : formatDateRange(range);
   const isListHidden = !isWide && view === 'report';
   const allTimeQuery = useLiveDocument(getTotalsQuery(gym.id, ALL_TIME));
   const transactions = useLiveList(

@@ -28,7 +28,7 @@ export default function SavedScreen() {
   }
 
   function removeGym(gymId) {
-    const undoAction = { label: t('discover.saved.undo'), onPress: () => setSaved(gymId, true) };
+    const undoAction = { label: t('common.undo'), onPress: () => setSaved(gymId, true) };
     if (setSaved(gymId, false)) showToast(t('discover.saved.removed'), { action: undoAction });
   }
 

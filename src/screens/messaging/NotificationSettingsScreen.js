@@ -30,7 +30,7 @@ export default function NotificationSettingsScreen() {
   const isReachable =
     isPushOn || addressChannels.some((channel) => addresses[channel] && profile.notifications[channel]);
   const settingsAction = {
-    label: t('messaging.settings.openSettings'),
+    label: t('common.openSettings'),
     onPress: () => Linking.openSettings(),
   };
 

@@ -13,6 +13,5 @@ export { default as messaging } from './messaging.json';
 export { default as passes } from './passes.json';
 export { default as payments } from './payments.json';
 export { default as photos } from './photos.json';
-export { default as places } from './places.json';
 export { default as plans } from './plans.json';
 export { default as reminders } from './reminders.json';
