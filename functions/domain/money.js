@@ -12,13 +12,23 @@ const EXAMPLE_AMOUNT_MINOR = 4990;
 const MAX_TEXT_LENGTH = 100;
 
 // Everyday spellings that the ISO table does not list.
-const EXTRA_CURRENCY_LABELS = { INR: ['Rs', 'रु'], JPY: ['円'], CNY: ['元'], CHF: ['Fr'] };
+const EXTRA_CURRENCY_LABELS = {
+  AED: ['Dh', 'Dhs', 'درهم'],
+  CHF: ['Fr'],
+  CNY: ['元'],
+  EGP: ['LE', 'جنيه'],
+  INR: ['Rs', 'रु', 'रुपये', 'रुपए'],
+  JPY: ['円'],
+  KWD: ['KD', 'دينار'],
+  SAR: ['SR', 'ريال'],
+};
 
-const DIRECTION_MARK = /[\u200e\u200f\u061c]/g;
+// Direction marks and zero-width spaces, which pasted text carries.
+const FORMAT_CHARACTER = /\p{Cf}/gu;
 // "29,-" and "1500/-" mean a whole amount.
 const WHOLE_AMOUNT_SUFFIX = /(\d)[.,/][-–]+(?=\D*$)/;
 // A full stop after a letter belongs to the label ("Rs.500"); after a symbol it starts the fraction ("$.50").
-const LABELLED_NUMBER = /^(\D*\p{L}\.|\D*?[^\d\s.,])?\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/u;
+const LABELLED_NUMBER = /^(\D*[\p{L}\p{M}]\.|\D*?[^\d\s.,])?\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/u;
 // Groups of three, or India's groups of two before the last three, with one separator throughout.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
 
@@ -67,8 +77,9 @@ function isCurrencyLabel(label, currency) {
 /** Returns the digits and separators of `text`, or null if anything but `currency` surrounds them. */
 function extractNumber(text, currency) {
   const match = normalizeDigits(text.normalize('NFKC'))
-    .replace(DIRECTION_MARK, '')
+    .replace(FORMAT_CHARACTER, '')
     .replace(/٫/g, '.')
+    .replace(/،/g, ',')
     .replace(/[٬’]/g, "'")
     .replace(/\s+/g, ' ')
     .replace(WHOLE_AMOUNT_SUFFIX, '$1')
