@@ -22,7 +22,7 @@ import StepHeading from './StepHeading';
 
 const TEMPLATE_FILE_NAME = 'gymnook-import-template.csv';
 const TEMPLATE_FIELDS = IMPORT_FIELDS.filter(
-  (field) => !['firstName', 'middleName', 'lastName'].includes(field),
+  (field) => !['firstName', 'middleName', 'lastName', 'membershipStatus'].includes(field),
 );
 const STATUS_TONES = { running: 'info', completed: 'success', undoing: 'warning', undone: 'neutral' };
 

@@ -7,6 +7,8 @@ import ColumnsSheet from './ColumnsSheet';
 import PlansSheet from './PlansSheet';
 import QuestionCard from './QuestionCard';
 
+const MAX_COLUMN_HINT_LINES = 4;
+
 export default function ReviewSettings({ draft }) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState(null);
@@ -18,12 +20,18 @@ export default function ReviewSettings({ draft }) {
   const { filePlans = [], questions = [], groups } = review ?? {};
   const newPlanCount = filePlans.filter(({ plan }) => !plan).length;
   const openEndedCount = groups?.added.filter(({ record }) => record.hasOpenEndedTerm).length;
-  const columnCounts = {
-    used: layout.columns.filter(({ field }) => field).length,
-    total: layout.columns.length,
-  };
   const columnsAction = { label: t('imports.review.checkColumns'), onPress: () => setOpenSheet('columns') };
   const closeSheet = () => setOpenSheet(null);
+
+  function describeColumns({ columns }) {
+    const used = columns.filter(({ field }) => field).length;
+    const countText = t('imports.review.columnsHint', { used, total: columns.length });
+    const ignoredHeaders = columns
+      .filter(({ field, header }) => header && !field)
+      .map(({ header }) => header);
+    if (ignoredHeaders.length === 0) return countText;
+    return `${countText}\n${t('imports.review.columnsIgnored', { headers: ignoredHeaders.join(' · ') })}`;
+  }
 
   return (
     <>
@@ -64,7 +72,8 @@ export default function ReviewSettings({ draft }) {
         <ListRow
           icon="grid"
           title={t('imports.review.columns')}
-          hint={t('imports.review.columnsHint', columnCounts)}
+          hint={describeColumns(layout)}
+          maxLines={MAX_COLUMN_HINT_LINES}
           onPress={columnsAction.onPress}
         />
         {filePlans.length > 0 && (

@@ -8,20 +8,22 @@ export const COMMON_QUALIFIERS = `
   सदस्य, ग्राहक, का, की, के, العضو, العميل, المشترك`;
 
 const DATE_QUALIFIERS = `
-  date, on, at, dd, mm, yy, yyyy, fecha, aaaa, datum, am, tt, jjjj, तिथि, तारीख, दिनांक, تاريخ`;
+  date, on, at, dd, mm, yy, yyyy, fecha, f, aaaa, datum, am, tt, jjjj, तिथि, तारीख, दिनांक, تاريخ`;
 
-const TERM_QUALIFIERS = `${DATE_QUALIFIERS},
+const PLAN_QUALIFIERS = `
   membership, plan, contract, subscription, package, term, pass, membresía, contrato, suscripción, abono,
   mitgliedschaft, vertrag, abo, सदस्यता, प्लान, योजना, الاشتراك, العضوية`;
+
+const TERM_QUALIFIERS = `${DATE_QUALIFIERS},${PLAN_QUALIFIERS}`;
 
 const PHONE_QUALIFIERS = 'number, no, 1, 2, 3, número, nummer, nr, नंबर, नम्बर, संख्या, رقم';
 
 export const COLUMN_NAMES = {
   name: {
-    names: `full name, name, display name, contact name, first and last name, name and surname,
+    names: `full name, name, display name, contact name, first and last name, name and surname, last first,
       nombre completo, nombre y apellidos, nombre y apellido, nombres y apellidos, apellidos y nombre,
-      nombre, nombres, vollständiger name, vor und nachname, mitgliedsname, kundenname,
-      पूरा नाम, नाम, الاسم الكامل, الاسم, اسم,
+      nombre, nombres, vollständiger name, vor und nachname, name vorname, nachname vorname,
+      mitgliedsname, kundenname, पूरा नाम, नाम, الاسم الكامل, الاسم, اسم,
       member, client, customer, student, athlete, socio, cliente, miembro, mitglied, kunde,
       सदस्य, ग्राहक, العضو, العميل, المشترك`,
   },
@@ -40,7 +42,7 @@ export const COLUMN_NAMES = {
   phone: {
     names: `mobile, mobile phone, phone mobile, cell, cell phone, mob, móvil, teléfono móvil, celular,
       handy, handynummer, mobil, mobiltelefon, mobilnummer, telefon mobil, मोबाइल, الجوال, جوال, الموبايل,
-      الهاتف المحمول, phone, telephone, tel, ph, contact phone, teléfono, tlf, telefon, telefonnummer,
+      الهاتف المحمول, phone, telephone, tel, ph, contact phone, teléfono, tlf, tfno, telefon, telefonnummer,
       rufnummer, फ़ोन, दूरभाष, الهاتف, هاتف, التليفون, whatsapp, contact, contacto, संपर्क, home phone,
       phone home, landline, teléfono fijo, festnetz, telefon privat, work phone, business phone`,
     qualifiers: PHONE_QUALIFIERS,
@@ -73,22 +75,29 @@ export const COLUMN_NAMES = {
   },
   plan: {
     names: `membership name, plan, membership, memberships, membership plan, pricing option, package,
-      subscription, contract, membresía, tarifa, abono, suscripción, tarif, tarifname, mitgliedschaft,
+      subscription, contract, program, membresía, tarifa, abono, suscripción, tarif, tarifname, mitgliedschaft,
       vertrag, vertragsart, abo, प्लान, योजना, सदस्यता, पैकेज, الخطة, الباقة, الاشتراك, العضوية`,
     qualifiers: 'name, type, title, nombre, tipo, art, नाम, प्रकार, اسم, نوع',
   },
   startDate: {
     names: `start, starts, started, starting, begin, valid from, from, activation, commenced, inicio, desde,
       beginn, startdatum, vertragsbeginn, gültig ab, von, आरंभ, प्रारंभ, शुरू, शुरुआत, البدء, البداية, بداية,
-      بدء, join, joined, joining, since, alta, eintritt, eintrittsdatum, seit, الانضمام`,
+      بدء, join, joined, joining, doj, since, alta, eintritt, eintrittsdatum, seit, الانضمام`,
     qualifiers: TERM_QUALIFIERS,
   },
   endDate: {
     names: `end, ends, ending, expiry, expires, expire, expiration, exp, valid until, valid till, valid to,
       valid through, valid upto, paid until, paid through, until, to, fin, vencimiento, vence, caducidad,
       finalización, válido hasta, hasta, ende, enddatum, vertragsende, ablauf, ablaufdatum, gültig bis, bis,
-      समाप्ति, समाप्त, अंतिम, वैधता, الانتهاء, انتهاء, النهاية, نهاية`,
+      समाप्ति, समाप्त, अंतिम, वैधता, الانتهاء, انتهاء, النهاية, نهاية, laufzeitende, bezahlt bis,
+      renewal date, next renewal, renews, next payment, next billing, next bill, next due, due date,
+      próximo pago, nächste zahlung`,
     qualifiers: TERM_QUALIFIERS,
+  },
+  membershipStatus: {
+    names: `membership status, status, account status, estado, situación, mitgliedsstatus, vertragsstatus,
+      स्थिति, الحالة, حالة`,
+    qualifiers: PLAN_QUALIFIERS,
   },
   visitsLeft: {
     names: `visits left, visits remaining, remaining visits, sessions left, sessions remaining,
@@ -100,8 +109,8 @@ export const COLUMN_NAMES = {
   balance: {
     names: `balance owing, balance owed, balance due, outstanding balance, owing, owed, owes, outstanding,
       amount due, due amount, pending amount, arrears, balance, account balance, saldo pendiente, deuda,
-      adeudo, saldo, offener betrag, offener saldo, offen, rückstand, बकाया, बकाया राशि, शेष राशि,
-      المبلغ المستحق, الرصيد المستحق, المبلغ المتبقي, الرصيد`,
+      adeudo, saldo, importe pendiente, pendiente, offener betrag, offener saldo, offene posten, offen,
+      rückstand, बकाया, बकाया राशि, शेष राशि, المبلغ المستحق, الرصيد المستحق, المبلغ المتبقي, الرصيد`,
     qualifiers: 'amount, total, in, usd, cad, aud, gbp, eur, chf, mxn, inr, rs, aed, sar',
   },
   emergencyName: {

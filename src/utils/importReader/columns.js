@@ -5,7 +5,15 @@ import { COLUMN_NAMES, COMMON_QUALIFIERS } from './columnNames.js';
 export const IMPORT_FIELDS = Object.keys(COLUMN_NAMES);
 export const NAME_FIELDS = ['name', 'firstName', 'lastName'];
 
-const REPEATABLE_FIELDS = ['phone', 'email', 'lastName', 'tags', 'notes', 'marketingConsent'];
+const REPEATABLE_FIELDS = [
+  'phone',
+  'email',
+  'lastName',
+  'tags',
+  'notes',
+  'marketingConsent',
+  'membershipStatus',
+];
 const MAX_HEADER_LENGTH = 80;
 
 function splitWords(text) {

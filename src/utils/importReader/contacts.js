@@ -9,6 +9,8 @@ const PHONE_SEPARATOR = /:::|[,;/|]| (?:or|oder|o) /;
 const SCIENTIFIC_NOTATION = /\dE\+?\d+$/i;
 // Longer than a national number: a spreadsheet stored it as a number and dropped the plus.
 const UNPREFIXED_INTERNATIONAL = /^[1-9]\d{11,14}$/;
+// Staff type 000-000-0000 where their software requires a phone number.
+const REPEATED_DIGIT = /^\D*(\d)(\D*\1)+$/;
 const FLOAT_SUFFIX = /^(\d+)\.0$/;
 const COUNTRY_PREFIX = /^(\+|00)\d\d/;
 const MAX_CONTACT_LENGTH = 500;
@@ -26,7 +28,7 @@ function splitPhones(text) {
 
 /** Returns `{ value, isComplete }`: the first phone in `text` or null, and whether `text` holds nothing else. */
 export function extractPhone(text, countryCode) {
-  if (text.length > MAX_CONTACT_LENGTH || SCIENTIFIC_NOTATION.test(text))
+  if (text.length > MAX_CONTACT_LENGTH || SCIENTIFIC_NOTATION.test(text) || REPEATED_DIGIT.test(text))
     return { value: null, isComplete: false };
   const phones = splitPhones(text.replace(FLOAT_SUFFIX, '$1')).map((part) =>
     parseSinglePhone(part.trim(), countryCode),

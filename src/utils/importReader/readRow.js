@@ -5,25 +5,20 @@ import {
   MAX_TAG_LENGTH,
   MAX_TAGS_PER_CUSTOMER,
 } from '../../../functions/domain/customers/tags.js';
-import { parseWholeNumber } from '../../../functions/domain/digits.js';
-import { MAX_PLAN_NAME_LENGTH, MAX_VISIT_LIMIT } from '../../../functions/domain/listings/plans.js';
 import { assertReason } from '../../../functions/domain/ReasonError.js';
 import { normalizeSearchText } from '../../../functions/domain/searchText.js';
 import { parseSignedAmount } from './amounts.js';
 import { createWordSet, parseYesNo } from './cells.js';
 import { extractEmail, extractPhone } from './contacts.js';
-import { formatNoteLine } from './createRowReader.js';
 import { parseDateReadings, resolveDate } from './dates.js';
+import { isSummaryRow } from './isSummaryRow.js';
 import { composeName, moveSurnameLast } from './names.js';
+import { readTerms } from './readTerms.js';
 
-const UNLIMITED_WORDS = createWordSet(`never, ongoing, unlimited, no expiry, no end date, open ended,
-  recurring, auto renew, until cancelled, lifetime, nunca, ilimitado, indefinido, nie, unbegrenzt,
-  unbefristet, असीमित, غير محدود`);
-const NO_PLAN_WORDS = createWordSet('no membership, no plan, non member, ninguno, sin plan, kein, keine');
-const SUMMARY_LABEL =
-  /^((grand |sub ?)?totals?|gesamt|summe|कुल|المجموع|الاجمالي)( members| clients| customers)?[\d ]*$/;
-// The replacement character and control characters are what a wrong encoding leaves behind.
-const GARBLED_CHARACTER = /[\ufffd\p{Cc}]/u;
+const SETTLED_WORDS = createWordSet('nil, paid, paid in full, cleared, no dues, pagado, bezahlt, مدفوع');
+// What a wrong encoding leaves behind: replacement and control characters, and "Ã©" for "é".
+const GARBLED_TEXT = /[\ufffd\p{Cc}]|Ã[\u00a1-\u00bf]/u;
+const FORMULA_ERROR = /^#[A-Z/0]+[!?]$/;
 const TAG_SEPARATOR = /:::|[,;|،]/;
 // Google Contacts marks its built-in groups, such as "* myContacts".
 const SYSTEM_TAG_PREFIX = '* ';
@@ -37,11 +32,10 @@ function readName(reader, { isSurnameFirst }) {
     lastName: reader.getText('lastName'),
   });
   assertReason(name !== '', 'missing_name');
-  assertReason(/[\p{L}\p{N}]/u.test(name) && !GARBLED_CHARACTER.test(name), 'unreadable_name', {
-    value: name,
-  });
+  const isReadable = /[\p{L}\p{N}]/u.test(name) && !GARBLED_TEXT.test(name) && !FORMULA_ERROR.test(name);
+  assertReason(isReadable, 'unreadable_name', { value: name });
   assertReason(name.length <= MAX_NAME_LENGTH, 'name_too_long', { max: MAX_NAME_LENGTH });
-  assertReason(!SUMMARY_LABEL.test(normalizeSearchText(name)), 'summary_row', { value: name });
+  assertReason(!isSummaryRow(name, reader), 'summary_row', { value: name });
   return name;
 }
 
@@ -105,7 +99,7 @@ function readConsent(reader) {
 /** Returns the signed minor units of the row's balance: 0 when it is empty, null when it is unreadable. */
 export function parseBalance(reader, { currency, language }) {
   const value = reader.getValue('balance');
-  if (!value) return 0;
+  if (!value || SETTLED_WORDS.has(normalizeSearchText(value.text))) return 0;
   return parseSignedAmount(typeof value.cell === 'number' ? value.cell : value.text, currency, language);
 }
 
@@ -116,46 +110,6 @@ function readOwedAmount(reader, options) {
   const owedMinor = options.debtSign === 'negative' ? -balanceMinor : balanceMinor;
   if (owedMinor < 0) reader.flagValue('credit_balance', reader.getValue('balance'));
   return Math.max(0, owedMinor);
-}
-
-function getLimitText(reader, field) {
-  const text = reader.getText(field);
-  return text === '∞' || UNLIMITED_WORDS.has(normalizeSearchText(text)) ? '' : text;
-}
-
-function readTermDate(reader, field, { dateOrder, uses1904Dates }) {
-  const text = getLimitText(reader, field);
-  if (text === '') return null;
-  const readings = parseDateReadings(text, { uses1904Dates });
-  assertReason(readings, 'invalid_date', { value: text });
-  return resolveDate(readings, dateOrder);
-}
-
-function readVisitsLeft(reader) {
-  const text = getLimitText(reader, 'visitsLeft');
-  if (text === '') return null;
-  const visitCount = parseWholeNumber(text.replace(/[.,]00?$| [\p{L}\p{M}]+$/u, ''));
-  assertReason(visitCount !== null && visitCount <= MAX_VISIT_LIMIT, 'invalid_visit_count', {
-    value: text,
-    max: MAX_VISIT_LIMIT,
-  });
-  return visitCount;
-}
-
-function readTerms(reader, options) {
-  const planText = reader.getText('plan');
-  const planName = NO_PLAN_WORDS.has(normalizeSearchText(planText)) ? '' : planText;
-  assertReason(planName.length <= MAX_PLAN_NAME_LENGTH, 'plan_name_too_long', { max: MAX_PLAN_NAME_LENGTH });
-  const startDate = readTermDate(reader, 'startDate', options);
-  const endDate = readTermDate(reader, 'endDate', options);
-  assertReason(!startDate || !endDate || startDate <= endDate, 'end_before_start');
-  const visitsLeft = readVisitsLeft(reader);
-  if (!planName && !endDate && !visitsLeft) return [];
-  const sourceLines = ['plan', 'startDate', 'endDate', 'visitsLeft']
-    .flatMap(reader.listValues)
-    .map(formatNoteLine);
-  const isAwaitingDateOrder = !endDate && getLimitText(reader, 'endDate') !== '';
-  return [{ planName, startDate, endDate, visitsLeft, sourceLines, isAwaitingDateOrder }];
 }
 
 /** Returns the row's record, or throws a ReasonError that says why the row is rejected. */

@@ -15,6 +15,8 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const DELIMITER_SAMPLE_LENGTH = 50_000;
 // Papa keeps the quotes of a cell that follows a separator and a space.
 const PADDED_QUOTED_CELL = /^ +"([^"]*)"$/;
+// Some software exports an HTML or XML table under the extension .xls.
+const MARKUP_START = /^\s*<(\?xml|!doctype|html|meta|table)\b/i;
 
 export function assertImportSize(byteCount) {
   assertReason(byteCount <= MAX_IMPORT_BYTES, 'import_file_too_large', { max: MAX_IMPORT_MEGABYTES });
@@ -66,6 +68,7 @@ function decodeText(bytes) {
 
 export function readTextSheets(text) {
   assertImportSize(text.length);
+  assertReason(!MARKUP_START.test(text), 'import_unreadable_file');
   return selectFilledSheets([{ name: '', rows: parseDelimitedText(text) }]);
 }
 

@@ -32,6 +32,16 @@ for (const [header, expectedField] of [
   ['Membership Name', 'plan'],
   ['Emergency Phone', 'emergencyPhone'],
   ['Email Consent', 'marketingConsent'],
+  ['Name, Vorname', 'name'],
+  ['Tfno.', 'phone'],
+  ['F. nacimiento', 'birthDate'],
+  ['DOJ', 'startDate'],
+  ['Next Billing Date', 'endDate'],
+  ['Due Date', 'endDate'],
+  ['Estado de la membresía', 'membershipStatus'],
+  ['Offene Posten', 'balance'],
+  ['Next payment amount', null],
+  ['Payment status', null],
   ['Marketing opt-out', null],
   ['Photo consent', null],
   ['Membership Number', null],
@@ -44,6 +54,10 @@ for (const [header, expectedField] of [
 ]) {
   test(`"${header}" maps to ${expectedField}`, () => assert.deepEqual(listFields([header]), [expectedField]));
 }
+
+test('an end date column wins over a next payment column', () => {
+  assert.deepEqual(listFields(['Next payment', 'End date']), [null, 'endDate']);
+});
 
 test('assigning a single-valued field unmaps its previous column', () => {
   const columns = assignColumn(mapHeaders(['Name', 'Who']), 1, 'name');

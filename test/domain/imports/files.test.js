@@ -154,6 +154,7 @@ describe('refused files', () => {
     ['Windows-1252 text', Buffer.from(cleanText, 'latin1'), 'import_unreadable_file'],
     ['UTF-16 text', Buffer.from(`\ufeff${cleanText}`, 'utf16le'), 'import_unreadable_file'],
     ['an archive that is no workbook', zipSync({ 'content.xml': strToU8('<a/>') }), 'import_unreadable_file'],
+    ['an HTML table', Buffer.from('<html><table><tr><td>Name</td></tr>'), 'import_unreadable_file'],
     ['an empty file', new Uint8Array(), 'import_no_rows'],
     ['a header alone', 'Name,Phone\n', 'import_no_rows'],
     ['a file past the size limit', new Uint8Array(MAX_IMPORT_BYTES + 1), 'import_file_too_large'],

@@ -42,6 +42,7 @@ describe('phones and emails', () => {
 
   for (const [header, text, reason] of [
     ['Phone', '1.20256E+10', 'unreadable_phone'],
+    ['Phone', '000-000-0000', 'unreadable_phone'],
     ['Phone', 'ask her mum', 'unreadable_phone'],
     ['Email', 'ana@example', 'unreadable_email'],
     ['Email', 'ana lund@example.com', 'unreadable_email'],
@@ -91,6 +92,8 @@ describe('balances', () => {
     ['₹1,50,000/-', 'INR', 15000000],
     ['12.500', 'KWD', 12500],
     [' $-   ', 'USD', 0],
+    ['Nil', 'INR', 0],
+    ['PAID', 'USD', 0],
   ]) {
     test(`"${text}" in ${currency} is ${expectedMinor}`, async () => {
       assert.equal((await readCell('Balance', text, { currency })).owedMinor, expectedMinor);
@@ -120,7 +123,15 @@ describe('rejected rows', () => {
   for (const [row, reason] of [
     ['Jos\ufffd,,,,', 'unreadable_name'],
     ['????? ???,,,,', 'unreadable_name'],
+    ['JosÃ©,,,,', 'unreadable_name'],
+    ['#REF!,,,,', 'unreadable_name'],
     ['Total: 214,,,,', 'summary_row'],
+    ['Total due,,,450.00,', 'summary_row'],
+    ['Gesamtergebnis,,,450.00,', 'summary_row'],
+    ['214,,,450.00,', 'summary_row'],
+    ['214 members,,,,', 'summary_row'],
+    ['Page 1 of 4,,,,', 'summary_row'],
+    ['Generated on 1/8/2027 by Admin,,,,', 'summary_row'],
     ['Ana,2027-03-01,2027-02-01,,', 'end_before_start'],
     ['Ana,,,1.200,', 'invalid_amount'],
     ['Ana,,,20 €,', 'invalid_amount'],
@@ -132,6 +143,42 @@ describe('rejected rows', () => {
       assert.equal(rejected[0]?.reason, reason);
     });
   }
+});
+
+test('a customer whose name contains "Total" is not a summary row', async () => {
+  const { records } = await readImport('Name,Plan\nTotal Dental,Corporate');
+  assert.equal(records[0].name, 'Total Dental');
+});
+
+test('a visit count may be followed by its unit', async () => {
+  const { records } = await readImport('Name,End date,Visits left\nAna,2027-03-31,4 visits left');
+  assert.equal(records[0].terms[0].visitsLeft, 4);
+});
+
+describe('membership status', () => {
+  const defaultEndDate = '2027-03-31';
+  for (const [status, endDateText, endDates, reasons] of [
+    ['Active', '', [defaultEndDate], []],
+    ['Active', 'Month-to-month', [defaultEndDate], []],
+    ['Active', '12/31/9999', [defaultEndDate], []],
+    ['Canceled', '', [], ['inactive_status']],
+    ['Expired', '2027-01-31', ['2027-01-31'], []],
+    ['Frozen', '2027-06-30', ['2027-06-30'], ['conflicting_status']],
+  ]) {
+    test(`"${status}" with the end date "${endDateText}" ends on [${endDates}]`, async () => {
+      const text = `Name,Plan,Status,End date\nAna,Monthly,${status},${endDateText}`;
+      const [{ terms, warnings }] = (await readImport(text, { defaultEndDate })).records;
+      assert.deepEqual(
+        { endDates: terms.map(({ endDate }) => endDate), reasons: warnings.map(({ reason }) => reason) },
+        { endDates, reasons },
+      );
+    });
+  }
+
+  test("a former member's status and plan are kept in the notes", async () => {
+    const { records } = await readImport('Name,Plan,Status\nAna,Monthly,Canceled');
+    assert.equal(records[0].notes, 'Status: Canceled\nPlan: Monthly');
+  });
 });
 
 describe('matching people', () => {
