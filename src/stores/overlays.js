@@ -1,5 +1,5 @@
 // The open overlays, bottom first. Each is identified by its path: its ancestors' ids, then its own.
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { create } from 'zustand';
 
 export const ROOT_OVERLAY_PATH = '/';
@@ -21,6 +21,18 @@ export function registerOverlay(path) {
 
 export function useIsInOverlay() {
   return useContext(OverlayPathContext) !== ROOT_OVERLAY_PATH;
+}
+
+/**
+ * Returns `value`, but behind an open overlay its last value from before that opened. A layout that changed
+ * on rotation would otherwise unmount the sheets that it contains, with their input.
+ */
+export function useValueHeldBehindOverlay(value) {
+  const isInOverlay = useIsInOverlay();
+  const [heldValue, setHeldValue] = useState(value);
+  const currentValue = useOverlays(({ paths }) => (paths.length > 0 && !isInOverlay ? heldValue : value));
+  if (currentValue !== heldValue) setHeldValue(currentValue);
+  return currentValue;
 }
 
 const selectTopPath = (state) => state.paths.at(-1) ?? ROOT_OVERLAY_PATH;

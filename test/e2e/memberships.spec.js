@@ -46,16 +46,20 @@ test('an owner freezes in 3 taps, and sees the new end date first', async ({ ser
   await expect(page.getByRole('group', { name: 'Monthly' })).toContainText('Frozen 1 Mar – 14 Mar');
 });
 
-test('a sheet keeps its input when the record changes to two columns', async ({ server, openApp }) => {
-  const { gym, path } = await createMarchCustomer(server);
-  const page = await openApp(gym.owner, path);
+test('a sheet keeps its input when a tablet rotates to the narrow layout', async ({ server, openApp }) => {
+  const { gym } = await createMarchCustomer(server);
+  const page = await openApp(gym.owner, '/customers', { viewport: { width: 1180, height: 744 } });
+  await page.getByRole('button', { name: /^Amara Okafor/ }).click();
   await getButton(page, 'Freeze').click();
   await page.getByLabel('Reason').fill('Knee surgery');
 
-  await page.setViewportSize({ width: 1024, height: 768 });
+  await page.setViewportSize({ width: 744, height: 1180 });
+  await getButton(page, 'Freeze membership').click();
+  // The record's pane closes once the sheet has closed.
+  await expect(page.getByText('History', { exact: true })).toHaveCount(0);
+  await page.getByRole('button', { name: /^Amara Okafor/ }).click();
 
-  await expect(page.getByText('Visits', { exact: true })).toHaveCount(0);
-  await expect(page.getByLabel('Reason')).toHaveValue('Knee surgery');
+  await expect(page.getByText('Knee surgery')).toBeVisible();
 });
 
 test('an owner sells at a discount, takes part now and the rest later', async ({ server, openApp }) => {

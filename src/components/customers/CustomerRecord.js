@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Column, IconButton, Row, Screen } from '..';
 import { SPACING } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useValueHeldBehindOverlay } from '../../stores/overlays';
 import VisitCalendar from '../desk/VisitCalendar';
 import CustomerMemberships from '../memberships/CustomerMemberships';
 import MembershipSheets from '../memberships/MembershipSheets';
@@ -21,9 +22,9 @@ const TWO_COLUMN_WIDTH = 660;
 export default function CustomerRecord({ customer, isEmbedded, onReplace, onLeave }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const [hasTwoColumns, setHasTwoColumns] = useState(isWide);
+  const [fitsTwoColumns, setFitsTwoColumns] = useState(isWide);
+  const hasTwoColumns = useValueHeldBehindOverlay(fitsTwoColumns);
   const [isEditing, setIsEditing] = useState(false);
-  // Held above the columns, which remount when the device rotates, so that an open sheet keeps its input.
   const [membershipSheet, setMembershipSheet] = useState(null);
   const [isAddingNote, setIsAddingNote] = useState(false);
   const startEditing = () => setIsEditing(true);
@@ -32,7 +33,7 @@ export default function CustomerRecord({ customer, isEmbedded, onReplace, onLeav
   function handleLayout(event) {
     const { width } = event.nativeEvent.layout;
     // A screen that another one covers reports a width of 0.
-    if (width > 0) setHasTwoColumns(width >= TWO_COLUMN_WIDTH);
+    if (width > 0) setFitsTwoColumns(width >= TWO_COLUMN_WIDTH);
   }
 
   const actions = (
