@@ -10,7 +10,7 @@ import {
   updateMembership,
   updateTransaction,
 } from './account.js';
-import { hasCover, isCharged } from './membershipState.js';
+import { isCharged } from './membershipState.js';
 import { buildMembership, buildTransaction, copySaleLines } from './records.js';
 import { addPendingRefund, findRefund } from './refunds.js';
 import { describeSale, getDefaultStartDate, getSaleEventType, quoteAllowedSale, quoteSale } from './sale.js';
@@ -46,12 +46,9 @@ export function findLateSuccessRefusal(account, { transactionId }, { today }) {
   return account.memberships.some(isLaterPurchase) ? 'bought_again' : null;
 }
 
-/** Queues `membership` behind whatever was sold while its payment was pending, so no day is paid twice. */
-function queueBehindLaterSales(account, membership, today) {
-  const laterSales = account.memberships.filter(
-    (other) => hasCover(other) && other.soldAt >= membership.createdAt,
-  );
-  const summary = summarizeMemberships(laterSales, today);
+/** Queues `membership` behind any cover that was added since its checkout began, so no day is paid twice. */
+function queueBehindCover(account, membership, today) {
+  const summary = summarizeMemberships(account.memberships, today);
   const startDate = getDefaultStartDate(summary, membership.startDate);
   if (startDate === membership.startDate) return membership;
   const quote = quoteSale(summary, { plan: membership.plan, startDate }, today);
@@ -73,7 +70,7 @@ export function settleCheckout(account, { transactionId, providerPaymentId = nul
     cancelledAt: null,
     cutoffDate: null,
   };
-  const membership = { ...queueBehindLaterSales(account, pending, today), soldAt: now };
+  const membership = { ...queueBehindCover(account, pending, today), soldAt: now };
   const paid = updateTransaction(setMembership(account, membership), transactionId, {
     status: 'succeeded',
     failureReason: null,

@@ -31,9 +31,14 @@ export function findFreeze({ freezes }, date) {
   return freezes.find((freeze) => containsDate(freeze, date)) ?? null;
 }
 
+/** Omits the freezes after `cutoffDate`, which stay stored in case the cancellation or plan change is undone. */
+export function listEffectiveFreezes({ freezes, endDate }) {
+  return freezes.filter((freeze) => freeze.startDate <= endDate);
+}
+
 /** Returns the freeze that is running on `date`, else the next planned one, else null. */
-export function findOpenFreeze({ freezes }, date) {
-  return freezes.find((freeze) => freeze.endDate >= date) ?? null;
+export function findOpenFreeze(membership, date) {
+  return listEffectiveFreezes(membership).find((freeze) => freeze.endDate >= date) ?? null;
 }
 
 /** Returns the value of the stored `status` field on `date`. */

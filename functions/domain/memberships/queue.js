@@ -8,16 +8,20 @@ import { rescheduleMembership, sortByField } from './schedule.js';
 /** Each of `moves` is `{ membership, oldEndDate }` for a membership whose end date has been changed. */
 function getFollowerStartDate(follower, moves, today) {
   const earlierMoves = moves.filter(({ oldEndDate }) => oldEndDate < follower.startDate);
-  const leaderMove = earlierMoves.find(({ membership }) => membership.id === follower.previousMembershipId);
+  // Packs may run beside anything.
+  const blockingMoves = earlierMoves.filter(
+    ({ membership }) => !isPack(membership.plan) && !isPack(follower.plan),
+  );
+  // An imported or merged renewal has no `previousMembershipId`, so it follows the term that it adjoins.
+  const leaderMove = follower.previousMembershipId
+    ? earlierMoves.find(({ membership }) => membership.id === follower.previousMembershipId)
+    : blockingMoves.find(({ oldEndDate }) => addDays(oldEndDate, 1) === follower.startDate);
   let { startDate } = follower;
   if (leaderMove && startDate > today) {
     const dayCount = countDaysBetween(leaderMove.oldEndDate, leaderMove.membership.endDate);
     startDate = getLatestDate(today, addDays(startDate, dayCount));
   }
-  // Beyond that, a membership moves only as far as it must to lose no day. Packs may run beside anything.
-  const blockingMoves = earlierMoves.filter(
-    ({ membership }) => !isPack(membership.plan) && !isPack(follower.plan),
-  );
+  // Beyond that, a membership moves only as far as it must to lose no day.
   return getLatestDate(startDate, ...blockingMoves.map(({ membership }) => addDays(membership.endDate, 1)));
 }
 

@@ -47,22 +47,25 @@ export function countUsableDays(membership, lastDate) {
   return countRangeDays({ startDate: membership.startDate, endDate: lastDate }) - pausedDayCount;
 }
 
-function computeEndDate(membership) {
-  const { startDate, paidDays, giftedDays, cutoffDate } = membership;
-  const fullEndDate = listPauses(membership).reduce(
+/** Returns the end date that the membership has without its `cutoffDate`. */
+function computeFullEndDate(membership) {
+  const { startDate, paidDays, giftedDays } = membership;
+  return listPauses(membership).reduce(
     (endDate, pause) => (pause.startDate <= endDate ? addDays(endDate, countRangeDays(pause)) : endDate),
     addDays(startDate, paidDays + giftedDays - 1),
   );
-  // A membership cut off before its start covers no day, and keeps its dates for the record.
-  return cutoffDate && cutoffDate >= startDate ? getEarliestDate(fullEndDate, cutoffDate) : fullEndDate;
 }
 
-/** Applies `changes`, recomputes endDate and drops freezes that no longer touch the term. */
+/** Applies `changes`, recomputes endDate and drops freezes that no longer touch the full term. */
 export function rescheduleMembership(membership, changes) {
   const changed = { ...membership, ...changes };
-  const term = { startDate: changed.startDate, endDate: computeEndDate(changed) };
+  const { startDate, cutoffDate } = changed;
+  const fullEndDate = computeFullEndDate(changed);
   const freezes = sortByField(changed.freezes, 'startDate')
-    .filter((freeze) => hasOverlap(freeze, term))
-    .map((freeze) => ({ ...freeze, startDate: getLatestDate(freeze.startDate, term.startDate) }));
-  return { ...changed, ...term, freezes };
+    .filter((freeze) => hasOverlap(freeze, { startDate, endDate: fullEndDate }))
+    .map((freeze) => ({ ...freeze, startDate: getLatestDate(freeze.startDate, startDate) }));
+  // A membership cut off before its start covers no day, and keeps its dates for the record.
+  const endDate =
+    cutoffDate && cutoffDate >= startDate ? getEarliestDate(fullEndDate, cutoffDate) : fullEndDate;
+  return { ...changed, endDate, freezes };
 }

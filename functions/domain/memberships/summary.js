@@ -1,14 +1,21 @@
 // Condenses a customer's memberships into fields of the customer document, so that a check-in or a sale
 // preview needs no membership reads however long the history is.
 import { addDays } from '../calendar.js';
-import { getVisitsLeft, hasCover, isCharged, isDayPass, isPack } from './membershipState.js';
+import {
+  getVisitsLeft,
+  hasCover,
+  isCharged,
+  isDayPass,
+  isPack,
+  listEffectiveFreezes,
+} from './membershipState.js';
 import { sortByField } from './schedule.js';
 
 export const ABSENT_AFTER_DAYS = 14;
 
 /** A term is the part of a membership that decides admission and standing. */
 export function buildTerm(membership) {
-  const { id, planId, plan, startDate, endDate, freezes, usedUpDate, cancelledAt, refundedAt } = membership;
+  const { id, planId, plan, startDate, endDate, usedUpDate, cancelledAt, refundedAt } = membership;
   return {
     membershipId: id,
     planId,
@@ -16,16 +23,18 @@ export function buildTerm(membership) {
     startDate,
     endDate,
     lastCoveredDate: usedUpDate ?? endDate,
-    freezes,
+    freezes: listEffectiveFreezes(membership),
     visitsLeft: getVisitsLeft(membership),
     isDayPass: isDayPass(plan),
     isCancelled: Boolean(cancelledAt ?? refundedAt),
   };
 }
 
-/** Returns the term that covers the latest day, or null. */
+/** Returns the term that covers the latest day, or null. An unlimited term wins a tie with a pack. */
 export function findLastTerm(terms) {
-  return sortByField(terms, 'lastCoveredDate').at(-1) ?? null;
+  const packTerms = terms.filter((term) => term.visitsLeft !== null);
+  const unlimitedTerms = terms.filter((term) => term.visitsLeft === null);
+  return sortByField([...packTerms, ...unlimitedTerms], 'lastCoveredDate').at(-1) ?? null;
 }
 
 // A trial, day pass or pack without a fee of its own leaves the joining fee for the first regular membership.

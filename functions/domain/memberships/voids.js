@@ -10,7 +10,7 @@ import {
   updateTransaction,
 } from './account.js';
 import { isPaid, listPayments, sumField } from './balance.js';
-import { isCharged } from './membershipState.js';
+import { hasCover, isCharged } from './membershipState.js';
 import { describePayment } from './payments.js';
 import { moveFollowers, relinkFollowers } from './queue.js';
 import { isDeskPayment } from './refunds.js';
@@ -39,6 +39,9 @@ function restoreReplacedMembership(account, voided, ruleContext) {
   const replaced = account.memberships.find((other) => other.replacedByMembershipId === voided.id);
   if (!replaced || replaced.refundedAt) return account;
   const restored = rescheduleMembership(replaced, {
+    // Since the change, moves in the queue and closures were applied only to `voided`.
+    startDate: hasCover(replaced) ? replaced.startDate : voided.startDate,
+    closures: [...replaced.closures, ...voided.closures],
     cutoffDate: null,
     cancelledAt: null,
     replacedByMembershipId: null,

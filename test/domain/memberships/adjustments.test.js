@@ -8,7 +8,9 @@ import {
   resumeMembership,
 } from '../../../functions/domain/memberships/adjustments.js';
 import { cancelMembership, reinstateMembership } from '../../../functions/domain/memberships/cancellation.js';
-import { createMarchLedger, createTestLedger, MONTHLY } from './createTestLedger.js';
+import { createImportedAccount } from '../../../functions/domain/memberships/importedAccount.js';
+import { findOpenFreeze } from '../../../functions/domain/memberships/membershipState.js';
+import { createMarchLedger, createTestLedger, MONTHLY, PACK } from './createTestLedger.js';
 
 const FREEZE = { startDate: '2027-03-10', endDate: '2027-03-19' };
 const CLOSURE = { startDate: '2027-03-20', endDate: '2027-03-22' };
@@ -147,4 +149,44 @@ test("the owner's note is stored only in the history", () => {
   const { events, ...otherDocuments } = ledger.account;
   assert.equal(events.at(-1).note, 'Knee surgery');
   assert.doesNotMatch(JSON.stringify(otherDocuments), /Knee/);
+});
+
+test('resuming early leaves no gap before an imported renewal', () => {
+  const [march, april] = [
+    { membershipId: 'march', plan: MONTHLY, startDate: '2027-03-01', endDate: '2027-03-31' },
+    { membershipId: 'april', plan: MONTHLY, startDate: '2027-04-01', endDate: '2027-04-30' },
+  ];
+  const ledger = createTestLedger({
+    createFirstState: (input, ruleContext) =>
+      createImportedAccount({ ...input, memberships: [march, april] }, ruleContext),
+  });
+  ledger.applyRule(freezeMembership, { ...march, ...FREEZE });
+  ledger.setDate('2027-03-15').applyRule(resumeMembership, march);
+  assert.deepEqual(ledger.getDates(april), ['2027-04-06', '2027-05-05']);
+});
+
+test('freezing a pack does not move the renewal of a term that ends on the same day', () => {
+  const { ledger } = createMarchLedger();
+  const pack = ledger.sellPlan(PACK, { startDate: '2027-03-01' });
+  const april = ledger.sellPlan(MONTHLY);
+  ledger.applyRule(freezeMembership, { ...pack, ...FREEZE });
+  assert.deepEqual(ledger.getDates(april), ['2027-04-01', '2027-04-30']);
+});
+
+function createLedgerCancelledBeforeFreeze() {
+  const { ledger, march } = createMarchLedger();
+  ledger.applyRule(freezeMembership, { ...march, ...FREEZE });
+  ledger.applyRule(cancelMembership, { ...march, lastDate: '2027-03-05' });
+  return { ledger, march };
+}
+
+test('a freeze that starts after a planned cancellation is not open', () => {
+  const { ledger, march } = createLedgerCancelledBeforeFreeze();
+  assert.equal(findOpenFreeze(ledger.getMembership(march), '2027-03-01'), null);
+});
+
+test('withdrawing a planned cancellation restores a freeze that starts after it', () => {
+  const { ledger, march } = createLedgerCancelledBeforeFreeze();
+  ledger.applyRule(reinstateMembership, march);
+  assert.deepEqual(ledger.getDates(march), ['2027-03-01', '2027-04-10']);
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { giftDays } from '../../../functions/domain/memberships/adjustments.js';
 import { cancelMembership } from '../../../functions/domain/memberships/cancellation.js';
 import {
   failCheckout,
@@ -8,6 +9,7 @@ import {
   settleCheckout,
   startCheckout,
 } from '../../../functions/domain/memberships/checkout.js';
+import { mergeAccounts } from '../../../functions/domain/memberships/merge.js';
 import { failRefund, reserveRefund, settleRefund } from '../../../functions/domain/memberships/refunds.js';
 import { voidPayment } from '../../../functions/domain/memberships/voids.js';
 import { createMarchLedger, createTestLedger, MONTHLY } from './createTestLedger.js';
@@ -73,6 +75,23 @@ test('a late success is refused once its term has passed', () => {
 test('a checkout queues behind a desk sale made while it was pending', () => {
   const ledger = createCheckoutLedger();
   ledger.sellPlan(MONTHLY);
+  ledger.applyRule(settleCheckout, ONLINE);
+  assert.deepEqual(ledger.getDates(ONLINE), ['2027-04-01', '2027-04-30']);
+});
+
+test('a late success queues behind a term that was extended after the checkout failed', () => {
+  const { ledger, march } = createMarchLedger();
+  ledger.setDate('2027-03-20').applyRule(startCheckout, CHECKOUT);
+  ledger.applyRule(failCheckout, FAILURE);
+  ledger.applyRule(giftDays, { ...march, dayCount: 10 });
+  ledger.applyRule(settleCheckout, ONLINE);
+  assert.deepEqual(ledger.getDates(ONLINE), ['2027-04-11', '2027-05-10']);
+});
+
+test('a checkout queues behind the term of a record that was merged while it was pending', () => {
+  const ledger = createTestLedger().setDate('2027-03-20');
+  ledger.applyRule(startCheckout, CHECKOUT);
+  ledger.applyRule(mergeAccounts, { removed: createMarchLedger().ledger.account });
   ledger.applyRule(settleCheckout, ONLINE);
   assert.deepEqual(ledger.getDates(ONLINE), ['2027-04-01', '2027-04-30']);
 });

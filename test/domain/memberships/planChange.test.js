@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { freezeMembership, giftDays } from '../../../functions/domain/memberships/adjustments.js';
+import {
+  applyClosure,
+  freezeMembership,
+  giftDays,
+} from '../../../functions/domain/memberships/adjustments.js';
 import { changePlan } from '../../../functions/domain/memberships/planChange.js';
 import { refundDeskPayment } from '../../../functions/domain/memberships/refunds.js';
 import { voidSale } from '../../../functions/domain/memberships/voids.js';
@@ -91,4 +95,28 @@ test('voiding the new sale restores the old term, its renewal and its refund lim
   assert.deepEqual(ledger.getDates(april), ['2027-04-01', '2027-04-30']);
   assert.deepEqual(ledger.getDates(may), ['2027-05-01', '2027-05-31']);
   assert.equal(ledger.getTransaction(april).refundLimitMinor, 6000);
+});
+
+test('voiding the change of a queued renewal restores it behind the current term', () => {
+  const { ledger, april } = createAprilLedger();
+  const may = ledger.sellPlan(MONTHLY);
+  const annual = ledger.applyRule(changePlan, { ...may, plan: ANNUAL, method: 'cash', qrToken: 'new' });
+  ledger.applyRule(giftDays, { ...april, dayCount: 10 });
+  ledger.applyRule(voidSale, annual);
+  assert.deepEqual(ledger.getDates(may), ['2027-05-11', '2027-06-10']);
+});
+
+test('voiding the new sale gives the old term a closure that was applied in between', () => {
+  const { ledger, april, changePlanOn } = createAprilLedger();
+  const annual = changePlanOn('2027-04-11');
+  ledger.applyRule(applyClosure, { startDate: '2027-04-20', endDate: '2027-04-22' });
+  ledger.applyRule(voidSale, annual);
+  assert.deepEqual(ledger.getDates(april), ['2027-04-01', '2027-05-03']);
+});
+
+test("voiding the new sale restores the old term's planned freeze", () => {
+  const { ledger, april, changePlanOn } = createAprilLedger();
+  ledger.applyRule(freezeMembership, { ...april, startDate: '2027-04-20', endDate: '2027-04-24' });
+  ledger.applyRule(voidSale, changePlanOn('2027-04-11'));
+  assert.deepEqual(ledger.getDates(april), ['2027-04-01', '2027-05-05']);
 });
