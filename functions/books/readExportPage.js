@@ -1,6 +1,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import {
-  buildCustomerRow,
+  buildCustomerRows,
   buildMembershipRow,
   buildTransactionRows,
   buildVisitRow,
@@ -26,7 +26,7 @@ function createPageBuilder(buildRows) {
 
 // Keyed by collection name.
 const EXPORT_SOURCES = {
-  customers: { sortField: 'sortName', buildPage: createPageBuilder(buildCustomerRow) },
+  customers: { sortField: 'sortName', buildPage: createPageBuilder(buildCustomerRows) },
   memberships: { sortField: 'createdAt', buildPage: createPageBuilder(buildMembershipRow) },
   transactions: { sortField: 'createdAt', buildPage: createPageBuilder(buildTransactionRows) },
   visits: { sortField: 'at', buildPage: buildVisitRows },

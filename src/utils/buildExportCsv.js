@@ -12,7 +12,9 @@ function createCellFormatters({ t, currency, decimalSeparator }) {
   return {
     text: (value) => value ?? '',
     amount: (amountMinor, row) =>
-      formatMoneyInput(amountMinor, row.currency ?? currency, 'en').replace('.', decimalSeparator),
+      amountMinor === null
+        ? ''
+        : formatMoneyInput(amountMinor, row.currency ?? currency, 'en').replace('.', decimalSeparator),
     customer: (name) => name ?? t('books.erasedCustomer'),
     yesNo: (isYes) => (isYes ? t('books.export.yes') : t('books.export.no')),
     method: (method) => t(`books.methods.${method}`),

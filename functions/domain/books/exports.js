@@ -1,6 +1,6 @@
 // The rows of each export. A column's type tells the app how to write its value in the owner's language.
 import { z } from 'zod';
-import { addDays, getLocalDate, getWallClock } from '../calendar.js';
+import { getLocalDate, getWallClock } from '../calendar.js';
 import { CUSTOMER_FILTERS } from '../customers/listOptions.js';
 import { tagSchema } from '../customers/tags.js';
 import { isPaid } from '../memberships/balance.js';
@@ -84,21 +84,29 @@ export const exportPageSchema = gymInputSchema
     { path: ['cursor'] },
   );
 
-/** Returns the first day of the unbroken cover that ends with `lastTerm`, so a queued renewal loses no day. */
-function getCoverStartDate(terms, lastTerm, today) {
-  let { startDate } = lastTerm;
-  for (const term of [...terms].reverse()) {
-    const isAdjoining = term.startDate < startDate && addDays(term.lastCoveredDate, 1) >= startDate;
-    if (startDate > today && isAdjoining) startDate = term.startDate;
+/** The import drops a row that repeats another, so packs with one plan and range are exported as their sum. */
+function combineEqualPacks(terms) {
+  const termsByKey = new Map();
+  for (const term of terms) {
+    const { membershipId, planId, startDate, endDate, visitsLeft } = term;
+    const key = visitsLeft === null ? membershipId : [planId, startDate, endDate].join();
+    const equalPack = termsByKey.get(key);
+    termsByKey.set(key, equalPack ? { ...term, visitsLeft: equalPack.visitsLeft + visitsLeft } : term);
   }
-  return startDate;
+  return [...termsByKey.values()];
 }
 
-export function buildCustomerRow(customer, { timeZone, today }) {
+/** Returns the running and upcoming terms; if there is none, the last one, which is null without any plan. */
+function listExportedTerms(terms, today) {
+  const openTerms = terms.filter((term) => term.endDate >= today && term.visitsLeft !== 0);
+  return openTerms.length > 0 ? combineEqualPacks(openTerms) : [findLastTerm(terms)];
+}
+
+/** Returns one row per exported term. Only the first has the amounts, so that their columns can be summed. */
+export function buildCustomerRows(customer, { timeZone, today }) {
   const { name, phone, email, marketingConsent, birthDate, notes, alert, emergencyName, emergencyPhone } =
     customer;
-  const lastTerm = findLastTerm(customer.terms);
-  return {
+  return listExportedTerms(customer.terms, today).map((term, index) => ({
     name,
     phone,
     email,
@@ -108,17 +116,17 @@ export function buildCustomerRow(customer, { timeZone, today }) {
     alert,
     emergencyName,
     emergencyPhone,
-    plan: lastTerm && lastTerm.planName,
-    startDate: lastTerm && getCoverStartDate(customer.terms, lastTerm, today),
-    endDate: lastTerm && lastTerm.lastCoveredDate,
-    visitsLeft: lastTerm && lastTerm.visitsLeft,
-    balance: customer.owedMinor,
+    plan: term && term.planName,
+    startDate: term && term.startDate,
+    endDate: term && term.lastCoveredDate,
+    visitsLeft: term && term.visitsLeft,
+    balance: index === 0 ? customer.owedMinor : null,
     tags: customer.tags.join('; '),
     status: customer.archivedAt ? 'archived' : customer.standing,
-    totalPaid: customer.paidMinor,
+    totalPaid: index === 0 ? customer.paidMinor : null,
     lastVisit: customer.lastVisitAt && getLocalDate(customer.lastVisitAt, timeZone),
     addedDate: getLocalDate(customer.createdAt, timeZone),
-  };
+  }));
 }
 
 export function buildMembershipRow(membership, { today }) {

@@ -114,12 +114,42 @@ describe('exports', () => {
     return customers.map((customer) => fields.map((field) => customer[field])).sort();
   }
 
-  test('importing the customers into an empty gym gives the same people, plans and end dates', async () => {
+  async function describeMemberships({ gymId }) {
+    const memberships = await server.list('memberships', { gymId });
+    return memberships.map(({ plan, startDate, endDate }) => [plan.name, startDate, endDate]).sort();
+  }
+
+  async function copyCustomersToEmptyGym(sourceGym) {
     const options = { t: await createBooksTranslator(), currency: 'USD', decimalSeparator: '.' };
-    const text = buildExportCsv('customers', await exportRows(gym, { kind: 'customers' }), options);
+    const text = buildExportCsv('customers', await exportRows(sourceGym, { kind: 'customers' }), options);
     const emptyGym = await createGym();
     await importCsv(emptyGym, Buffer.from(text));
-    assert.deepEqual(await describeCustomers(emptyGym), await describeCustomers(gym));
+    return emptyGym;
+  }
+
+  test('importing the customers into an empty gym gives the same people, plans and end dates', async () => {
+    assert.deepEqual(
+      await describeCustomers(await copyCustomersToEmptyGym(gym)),
+      await describeCustomers(gym),
+    );
+  });
+
+  test('a concurrent pack and a queued membership survive an export and an import', async () => {
+    const sourceGym = await createGym();
+    const sellPlan = (fields) =>
+      sourceGym.call('sellMembership', { qrToken: randomUUID(), method: 'cash', ...fields });
+    const { customerId } = await sellPlan({ planId: sourceGym.planId, customer: { name: 'Ana Silva' } });
+    const packId = await sourceGym.createPlan({ name: '10 visits', visitLimit: 10 });
+    await sellPlan({ customerId, planId: packId, startDate: '2027-02-20' });
+    await sellPlan({
+      customerId,
+      planId: await sourceGym.createPlan({ name: 'Annual', durationUnit: 'year' }),
+    });
+    assert.deepEqual(await describeMemberships(await copyCustomersToEmptyGym(sourceGym)), [
+      ['10 visits', '2027-02-20', '2027-03-19'],
+      ['Annual', '2027-04-01', '2028-03-31'],
+      ['Monthly', '2027-03-01', '2027-03-31'],
+    ]);
   });
 
   for (const [selection, expectedNames] of [
@@ -128,10 +158,7 @@ describe('exports', () => {
   ]) {
     test(`customers follow ${JSON.stringify(selection)}`, async () => {
       const rows = await exportRows(gym, { kind: 'customers', ...selection });
-      assert.deepEqual(
-        rows.map(({ name }) => name),
-        expectedNames,
-      );
+      assert.deepEqual([...new Set(rows.map(({ name }) => name))], expectedNames);
     });
   }
 
