@@ -5,14 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/theme';
 import { useIsWide } from '../hooks/useIsWide';
 import { usePalette } from '../hooks/useTheme';
-import Column from './Column';
 import LightStatusBar from './LightStatusBar';
-import Row from './Row';
 import Text from './Text';
 
 const PADDING = 20;
 
-export default function Banner({ eyebrow, title, actions, style, children }) {
+export default function Banner({ eyebrow, title }) {
   const palette = usePalette();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
@@ -22,26 +20,19 @@ export default function Banner({ eyebrow, title, actions, style, children }) {
       colors={palette.gradient}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.banner, { paddingTop: insets.top + PADDING }, style]}
+      style={[styles.banner, { paddingTop: insets.top + PADDING }]}
     >
       {!isWide && <LightStatusBar />}
-      <Row>
-        <Column gap={0} isFlexible>
-          {Boolean(eyebrow) && <Text tone="onMedia">{eyebrow}</Text>}
-          <Text variant="title" tone="onMedia" isHeading numberOfLines={2}>
-            {title}
-          </Text>
-        </Column>
-        {actions}
-      </Row>
-      {children}
+      {Boolean(eyebrow) && <Text tone="onMedia">{eyebrow}</Text>}
+      <Text variant="title" tone="onMedia" isHeading numberOfLines={2}>
+        {title}
+      </Text>
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    gap: SPACING.gap,
     marginBottom: SPACING.sm,
     padding: PADDING,
     borderBottomStartRadius: RADII.xl,

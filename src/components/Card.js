@@ -8,7 +8,6 @@ export default function Card({
   variant = 'default',
   isPadded = true,
   gap = isPadded ? 'sm' : 0,
-  label,
   onPress,
   style,
   ...viewProps
@@ -22,7 +21,7 @@ export default function Card({
     style,
   ];
 
-  if (onPress) return <Touchable label={label} onPress={onPress} style={cardStyle} {...viewProps} />;
+  if (onPress) return <Touchable onPress={onPress} style={cardStyle} {...viewProps} />;
   return <View style={cardStyle} {...viewProps} />;
 }
 

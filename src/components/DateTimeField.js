@@ -40,7 +40,6 @@ export default function DateTimeField({
   minDate,
   maxDate,
   isClearable,
-  isDisabled,
   ...fieldProps
 }) {
   const { t, i18n } = useTranslation();
@@ -79,12 +78,11 @@ export default function DateTimeField({
 
   return (
     <Field {...fieldProps}>
-      <InputBox hasError={Boolean(fieldProps.error)} isDisabled={isDisabled}>
+      <InputBox hasError={Boolean(fieldProps.error)}>
         <InputButton
           label={fieldProps.label}
           valueText={value ? formatValue(value, i18n.language) : null}
           icon={icon}
-          isDisabled={isDisabled}
           onPress={openPicker}
         />
         {isClearable && Boolean(value) && (

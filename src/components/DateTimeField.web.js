@@ -15,7 +15,6 @@ export default function DateTimeField({
   minDate,
   maxDate,
   isClearable,
-  isDisabled,
   ...fieldProps
 }) {
   const palette = usePalette();
@@ -44,7 +43,7 @@ export default function DateTimeField({
     border: 'none',
     outline: 'none',
     background: 'none',
-    color: value && !isDisabled ? palette.text : palette.textFaint,
+    color: value ? palette.text : palette.textFaint,
     colorScheme: palette.isDark ? 'dark' : 'light',
     fontFamily,
     fontSize,
@@ -52,7 +51,7 @@ export default function DateTimeField({
 
   return (
     <Field {...fieldProps}>
-      <InputBox isFocused={isFocused} hasError={Boolean(fieldProps.error)} isDisabled={isDisabled}>
+      <InputBox isFocused={isFocused} hasError={Boolean(fieldProps.error)}>
         <input
           type={mode}
           aria-label={fieldProps.label}
@@ -60,7 +59,6 @@ export default function DateTimeField({
           value={draft ?? value ?? ''}
           min={minDate}
           max={maxDate}
-          disabled={isDisabled}
           onChange={handleChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

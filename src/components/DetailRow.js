@@ -2,7 +2,7 @@
 import Row from './Row';
 import Text from './Text';
 
-export default function DetailRow({ label, value, tone, isStrong = false, style }) {
+export default function DetailRow({ label, value, isStrong = false, style }) {
   const variant = isStrong ? 'heading' : 'body';
 
   return (
@@ -10,7 +10,7 @@ export default function DetailRow({ label, value, tone, isStrong = false, style 
       <Text variant={variant} tone={isStrong ? 'default' : 'secondary'}>
         {label}
       </Text>
-      <Text variant={variant} tone={tone} align="end" isUserText style={{ flexShrink: 0, maxWidth: '75%' }}>
+      <Text variant={variant} align="end" isUserText style={{ flexShrink: 0, maxWidth: '75%' }}>
         {value}
       </Text>
     </Row>

@@ -6,9 +6,9 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function InputButton({ label, valueText, placeholder, icon, onPress, isDisabled }) {
+export default function InputButton({ label, valueText, icon, onPress, isDisabled }) {
   const { t } = useTranslation();
-  const text = valueText ?? placeholder ?? t('kit.choose');
+  const text = valueText ?? t('kit.choose');
 
   function handlePress() {
     Keyboard.dismiss();

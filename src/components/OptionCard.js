@@ -14,7 +14,6 @@ export default function OptionCard({
   icon,
   value,
   layout = 'row',
-  role = 'radio',
   isSelected = false,
   onPress,
   style,
@@ -31,7 +30,7 @@ export default function OptionCard({
   return (
     <Card
       variant={isSelected ? 'selected' : 'default'}
-      role={role}
+      role="radio"
       isChecked={isSelected}
       onPress={handlePress}
       gap={isTile ? 0 : 'gap'}

@@ -5,7 +5,7 @@ import InputBox from './InputBox';
 import InputButton from './InputButton';
 import SelectSheet from './SelectSheet';
 
-export default function SelectField({ options, value, onChange, placeholder, isDisabled, ...fieldProps }) {
+export default function SelectField({ options, value, onChange, isDisabled, ...fieldProps }) {
   const [isOpen, setIsOpen] = useState(false);
   const { label, error } = fieldProps;
 
@@ -15,7 +15,6 @@ export default function SelectField({ options, value, onChange, placeholder, isD
         <InputButton
           label={label}
           valueText={options.find((option) => option.value === value)?.label}
-          placeholder={placeholder}
           icon="chevron-down"
           isDisabled={isDisabled}
           onPress={() => setIsOpen(true)}

@@ -25,13 +25,11 @@ export default function TextField({
   isLabelHidden,
   value,
   onChange,
-  onFocus,
   onBlur,
   error,
   hint,
   prefix,
   suffix,
-  isDisabled = false,
   autoFocus = false,
   multiline = false,
   secureTextEntry = false,
@@ -50,11 +48,6 @@ export default function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const focusProps = useAutoFocus(ref, autoFocus);
 
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
   function handleBlur(event) {
     setIsFocused(false);
     onBlur?.(event);
@@ -62,7 +55,7 @@ export default function TextField({
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} style={style}>
-      <InputBox isFocused={isFocused} hasError={Boolean(error)} isDisabled={isDisabled}>
+      <InputBox isFocused={isFocused} hasError={Boolean(error)}>
         {renderAffix(prefix, styles.prefix)}
         <TextInput
           {...focusProps}
@@ -73,9 +66,8 @@ export default function TextField({
           // Typed text sets its own direction, and the placeholder has the interface's.
           dir={value ? undefined : direction}
           onChangeText={onChange}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          readOnly={isDisabled}
           multiline={multiline}
           secureTextEntry={secureTextEntry && !isRevealed}
           placeholderTextColor={palette.textFaint}
@@ -89,7 +81,6 @@ export default function TextField({
             multiline && direction === 'rtl' && { lineHeight },
             inputProps.inputMode === 'tel' && styles.leftToRight,
             prefix && styles.afterPrefix,
-            isDisabled && styles.disabled,
             inputStyle,
           ]}
           {...inputProps}
@@ -123,7 +114,6 @@ const createStyles = (palette) => ({
   },
   multiline: { minHeight: 104, maxHeight: 220, paddingVertical: SPACING.gap, textAlignVertical: 'top' },
   leftToRight: { writingDirection: 'ltr' },
-  disabled: { color: palette.textFaint },
   afterPrefix: { paddingStart: SPACING.sm },
   prefix: { flexShrink: 0, marginStart: SPACING.md },
   suffix: { flexShrink: 0, marginEnd: SPACING.md },

@@ -12,9 +12,9 @@ export const DEFAULT_NOTIFICATIONS = {
   sms: true,
 };
 
-export const displayNameSchema = z.string().trim().min(1).max(80);
+const displayNameSchema = z.string().trim().min(1).max(80);
 
-export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(128);
+const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(128);
 
 export const newProfileSchema = z.object({
   displayName: displayNameSchema,

@@ -3,11 +3,11 @@ import { amountMinorSchema } from '../money.js';
 import { createOptionalTextSchema } from './optionalText.js';
 
 export const DURATION_UNITS = ['day', 'week', 'month', 'year'];
-export const MAX_DURATION_COUNT = 36;
+const MAX_DURATION_COUNT = 36;
 export const MAX_VISIT_LIMIT = 999;
 export const MAX_ACTIVE_PLANS = 50;
 export const MAX_PLAN_NAME_LENGTH = 60;
-export const MAX_PLAN_DESCRIPTION_LENGTH = 500;
+const MAX_PLAN_DESCRIPTION_LENGTH = 500;
 
 const DAYS_PER_UNIT = { day: 1, week: 7, month: 365.25 / 12, year: 365.25 };
 const MIN_MONTHLY_TERM_DAYS = 28;
@@ -39,7 +39,7 @@ export function isPublicPlan(plan) {
   return plan.status === 'active' && plan.listed;
 }
 
-export function isFreeTrial(plan) {
+function isFreeTrial(plan) {
   return plan.isTrial && plan.priceMinor === 0 && plan.joiningFeeMinor === 0;
 }
 

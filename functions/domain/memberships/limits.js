@@ -10,7 +10,7 @@ const MAX_PAST_YEARS = 5;
 const MAX_FUTURE_YEARS = 40;
 
 /** Returns the range of dates that an owner may enter, which catches a mistyped year. */
-export function getAllowedDateRange(today) {
+function getAllowedDateRange(today) {
   return {
     startDate: addDuration(today, -MAX_PAST_YEARS, 'year'),
     endDate: addDuration(today, MAX_FUTURE_YEARS, 'year'),

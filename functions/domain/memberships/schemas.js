@@ -20,7 +20,7 @@ export const noteSchema = z
   .nullish()
   .transform((note) => note || null);
 
-export const discountSchema = z.discriminatedUnion('type', [
+const discountSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('amount'), value: amountMinorSchema }),
   z.object({ type: z.literal('percent'), value: z.number().min(0).max(100) }),
 ]);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_REPORT_NOTE_LENGTH = 500;
+const MAX_REPORT_NOTE_LENGTH = 500;
 
 export const REPORT_REASONS = {
   message: ['spam', 'harassment', 'offensive', 'scam', 'other'],

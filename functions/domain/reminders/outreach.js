@@ -7,7 +7,7 @@ import { templateSchema } from './template.js';
 
 export const MAX_RECIPIENT_COUNT = 500;
 export const MAX_OUTREACHES_PER_DAY = 3;
-export const MAX_AUDIENCE_DAYS = 365;
+const MAX_AUDIENCE_DAYS = 365;
 export const MAX_SCHEDULE_DAYS = 90;
 export const AUDIENCE_TYPES = ['expiring', 'expired', 'active'];
 

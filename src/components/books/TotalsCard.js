@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { isQueryLoaded } from '../../utils/getQueryStatus';
 import { Card, Column, Row, Text, Touchable } from '..';
 import { getMonth } from '../../../functions/domain/memberships/totals';
-import { MIN_TARGET } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useLiveDocument } from '../../hooks/useLiveQuery';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
@@ -20,7 +19,7 @@ export default function TotalsCard({ today, allTimeQuery, onSelectPreset }) {
   function renderTotal(preset, query, textProps) {
     const amountMinor = query.data?.netMinor ?? 0;
     return (
-      <Touchable onPress={() => onSelectPreset(preset)} style={styles.total}>
+      <Touchable onPress={() => onSelectPreset(preset)}>
         <Text weight="bold" {...textProps}>
           {isQueryLoaded(query) ? formatMoney(amountMinor, gym.currency, { trimZeros: true }) : '–'}
         </Text>
@@ -44,7 +43,4 @@ export default function TotalsCard({ today, allTimeQuery, onSelectPreset }) {
   );
 }
 
-const styles = StyleSheet.create({
-  total: { minWidth: MIN_TARGET, minHeight: MIN_TARGET },
-  periods: { marginStart: 'auto' },
-});
+const styles = StyleSheet.create({ periods: { marginStart: 'auto' } });

@@ -47,7 +47,7 @@ export default function TransactionRow({ transaction, today, isSelected, onPress
           >
             {formatMoney(amountMinor, currency)}
           </Text>
-          <Badge label={t(`books.states.${state}`)} tone={STATE_TONES[state]} style={styles.badge} />
+          <Badge label={t(`books.states.${state}`)} tone={STATE_TONES[state]} />
           {refund && (
             <Text variant="small" tone={refund.tone}>
               {refund.text}
@@ -59,7 +59,4 @@ export default function TransactionRow({ transaction, today, isSelected, onPress
   );
 }
 
-const styles = StyleSheet.create({
-  struck: { textDecorationLine: 'line-through' },
-  badge: { alignSelf: 'flex-end' },
-});
+const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

@@ -8,7 +8,7 @@ import { Chip, ChipRow } from '..';
 
 const SHEET_FILTER_NAMES = ['maxPrice', 'amenities', 'gymTypes'];
 
-export default function FilterChips({ onOpenSection, style }) {
+export default function FilterChips({ onOpenSection }) {
   const { t } = useTranslation();
   const { formatDistance } = useGymText();
   const { radiusKm, filters, updateFilters } = useDiscoverStore();
@@ -16,7 +16,7 @@ export default function FilterChips({ onOpenSection, style }) {
   const activeNames = listActiveFilterNames(filters);
 
   return (
-    <ChipRow style={style}>
+    <ChipRow>
       <Chip
         icon="navigate"
         label={formatDistance(radiusKm)}

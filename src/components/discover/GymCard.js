@@ -17,7 +17,6 @@ export default function GymCard({
   isCompact = false,
   onToggleSaved,
   onHover,
-  style,
   children,
 }) {
   const { t } = useTranslation();
@@ -27,7 +26,7 @@ export default function GymCard({
   const { hasOnlinePurchase, hasFreeTrial } = gym.priceSummary;
 
   return (
-    <Card isPadded={false} style={[styles.card, isHighlighted && styles.highlighted, style]}>
+    <Card isPadded={false} style={[styles.card, isHighlighted && styles.highlighted]}>
       <Touchable onPress={() => openGym(gym)} onHoverIn={onHover} onFocus={onHover} style={styles.button}>
         <View aria-hidden style={[styles.cover, isCompact && styles.compactCover]}>
           <GymPhoto photo={gym.photos[0]} style={styles.photo} />

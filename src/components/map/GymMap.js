@@ -3,7 +3,7 @@
  * - `centre`, `viewRadiusKm`: what the map fits. Changing either moves the camera.
  * - `pins`: `[{ id, lat, lng, label, accessibilityLabel }]`, with `selectedPinId` and `onSelectPin(id)`.
  * - `marker`: one gym's position. With `onMarkerMove(position)`, a drag or a tap on the map moves it.
- * - `circle` (`{ centre, radiusKm }`), `userPosition`, `isStatic`, `hasZoomButtons`, `onPress(position)`.
+ * - `circle` (`{ centre, radiusKm }`), `userPosition`, `isStatic`, `hasZoomButtons`.
  * - `onRegionChange(region)`: the visible `{ centre, viewRadiusKm }` once the user has moved the map, else null.
  * - `children`: controls drawn over the map.
  */
@@ -15,7 +15,7 @@ import { useStyles } from '../../hooks/useTheme';
 import { DirectionView } from '..';
 import MapCanvas from './MapCanvas';
 
-export default function GymMap({ accessibilityLabel, style, children, ...canvasProps }) {
+export default function GymMap({ style, children, ...canvasProps }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [size, setSize] = useState(null);
@@ -31,7 +31,7 @@ export default function GymMap({ accessibilityLabel, style, children, ...canvasP
     <View
       role="group"
       testID="map"
-      aria-label={accessibilityLabel ?? t('discover.map.title')}
+      aria-label={t('discover.map.title')}
       onLayout={handleLayout}
       style={[styles.frame, style]}
     >

@@ -47,7 +47,6 @@ export default function MapCanvas({
   onMarkerMove,
   onSelectPin,
   onRegionChange,
-  onPress = onMarkerMove,
 }) {
   const { t } = useTranslation();
   const { MapView } = useServices();
@@ -128,7 +127,7 @@ export default function MapCanvas({
         labels={{ unavailable: t('discover.map.unavailable') }}
         isStatic={isStatic}
         onCameraChange={reportCamera}
-        onPress={(position) => onPress?.(position)}
+        onPress={(position) => onMarkerMove?.(position)}
       />
       {hasZoomButtons && (
         <Column gap="sm" style={styles.zoomButtons}>

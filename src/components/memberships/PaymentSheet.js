@@ -8,7 +8,7 @@ import { useOwnerGym } from '../../hooks/useOwnerGym';
 import MoneyField from '../plans/MoneyField';
 import OperationSheet from './OperationSheet';
 
-export default function PaymentSheet({ customer, onDone, onClose }) {
+export default function PaymentSheet({ customer, onClose }) {
   const { t } = useTranslation();
   const { currency } = useOwnerGym();
   const { formatExactAmount } = useMembershipText();
@@ -27,7 +27,6 @@ export default function PaymentSheet({ customer, onDone, onClose }) {
       submitLabel={t('memberships.payment.submit')}
       getSuccessMessage={() => t('memberships.payment.success')}
       hasReceipt
-      onDone={onDone}
       onClose={onClose}
     >
       <FormField

@@ -31,7 +31,7 @@ export default function ReceiptView({ transaction }) {
           {title}
         </Text>
         <Text variant="headline">{amount}</Text>
-        <Badge label={state} tone={STATE_TONES[transaction.state]} style={{ alignSelf: 'center' }} />
+        <Badge label={state} tone={STATE_TONES[transaction.state]} />
       </Column>
       {sections.map((lines, sectionIndex) => (
         <Fragment key={sectionIndex}>

@@ -105,12 +105,7 @@ export default function MessageList({ query, messages, role, onReport }) {
         />
       )}
       {openPhoto && (
-        <PhotoGallery
-          photos={[openPhoto]}
-          initialIndex={0}
-          renderPhoto={renderFullPhoto}
-          onClose={() => setOpenPhoto(null)}
-        />
+        <PhotoGallery photos={[openPhoto]} renderPhoto={renderFullPhoto} onClose={() => setOpenPhoto(null)} />
       )}
     </>
   );
