@@ -7,6 +7,7 @@ dayjs.extend(utc);
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const WALL_CLOCK_OPTIONS = {

@@ -15,7 +15,7 @@ const DATE_STYLES = {
 const formatters = new Map();
 
 // Constructing an Intl formatter costs far more than using one, most of all on Hermes.
-function getFormatter(Formatter, locale, options) {
+export function getFormatter(Formatter, locale, options) {
   const key = JSON.stringify([locale, options]);
   if (!formatters.has(key)) formatters.set(key, new Formatter(locale, options));
   return formatters.get(key);

@@ -1,10 +1,8 @@
 // Opening hours, judged on the gym's wall clock. A row is `{ day | date, open, close, closed }`; day 0 is
 // Sunday. A close at or before the open falls on the next day, so equal times mean 24 hours.
-import { addDays, getWallClock, getWeekday } from './calendar.js';
+import { addDays, DAYS_PER_WEEK, getWallClock, getWeekday } from './calendar.js';
 
 export const MINUTES_PER_DAY = 24 * 60;
-
-const DAYS_PER_WEEK = 7;
 
 function parseMinutes(time) {
   const [hour, minute] = time.split(':').map(Number);

@@ -2,7 +2,7 @@
 import { currencies } from 'countries-list/currencies';
 import { z } from 'zod';
 import { normalizeDigits } from './digits.js';
-import { formatNumber } from './format.js';
+import { formatNumber, getFormatter } from './format.js';
 import { getLocale } from './languages.js';
 import { isRightToLeft } from './textDirection.js';
 
@@ -31,8 +31,6 @@ const WHOLE_AMOUNT_SUFFIX = /(\d)[.,/][-–]+(?=\D*$)/;
 const LABELLED_NUMBER = /^(\D*[\p{L}\p{M}]\.|\D*?[^\d\s.,])?\s*([.,]?\d(?:[\d.,' ]*\d)?)[.,]?\s*(\D*)$/u;
 // Groups of three, or India's groups of two before the last three, with one separator throughout.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
-
-const moneyFormatters = new Map();
 
 export const currencySchema = z
   .string()
@@ -113,26 +111,17 @@ export function parseMoney(text, currency, language) {
   return amountMinor <= MAX_AMOUNT_MINOR ? amountMinor : null;
 }
 
-function getMoneyFormatter(currency, language, fractionDigits) {
-  const key = `${currency}:${language}:${fractionDigits}`;
-  if (!moneyFormatters.has(key)) {
-    const formatter = new Intl.NumberFormat(getLocale(language), {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: fractionDigits,
-      maximumFractionDigits: fractionDigits,
-    });
-    moneyFormatters.set(key, formatter);
-  }
-  return moneyFormatters.get(key);
-}
-
 /** Formats `amountMinor` with its currency symbol. `trimZeros` omits the fraction of a whole amount. */
 export function formatMoney(amountMinor, currency, language, { trimZeros = false } = {}) {
   const decimals = getCurrencyDecimals(currency);
   const amount = amountMinor / 10 ** decimals;
   const fractionDigits = trimZeros && Number.isInteger(amount) ? 0 : decimals;
-  const text = getMoneyFormatter(currency, language, fractionDigits).format(amount);
+  const text = getFormatter(Intl.NumberFormat, getLocale(language), {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  }).format(amount);
   // Without the left-to-right mark, right-to-left text lays "US$" out as "$US".
   return isRightToLeft(language) ? text.replace(/[A-Z]\p{Sc}$/u, '$&\u200e') : text;
 }

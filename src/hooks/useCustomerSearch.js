@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { getQueryKey, matchesSearch } from '../../functions/domain/customers/search';
 import { getCustomerSearchQuery } from '../services/backend/customers';
 import { useLiveList } from './useLiveQuery';
+import { useLoadMoreWhile } from './useLoadMoreWhile';
 import { useOwnerGym } from './useOwnerGym';
 
 const DEBOUNCE_MS = 120;
@@ -18,12 +19,8 @@ export function useCustomerSearch(text) {
   const [candidates, setCandidates] = useState(list.data);
   if (list.status !== 'loading' && candidates !== list.data) setCandidates(list.data);
   const matches = candidates.filter((customer) => matchesSearch(customer, text));
-
-  const { hasMore, loadMore } = list;
-  const needsNextPage = hasMore && matches.length === 0 && text === queriedText;
-  useEffect(() => {
-    if (needsNextPage) loadMore();
-  }, [needsNextPage, candidates, loadMore]);
+  const needsNextPage = list.hasMore && matches.length === 0 && text === queriedText;
+  useLoadMoreWhile(list, needsNextPage);
 
   function getStatus() {
     if (matches.length > 0) return 'ready';

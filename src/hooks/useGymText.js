@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { DAYS_PER_WEEK } from '../../functions/domain/calendar';
 import { useFormat } from './useFormat';
 import { usePlanText } from './usePlanText';
-
-const DAYS_PER_WEEK = 7;
 
 /** Returns the wording of a gym's distance, price and hours in the current language. */
 export function useGymText() {

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { countDaysBetween, getLocalDate } from '../../functions/domain/calendar';
+import { countDaysBetween, DAYS_PER_WEEK, getLocalDate } from '../../functions/domain/calendar';
 import { useFormat } from './useFormat';
 import { useToday } from './useNow';
-
-const DAYS_PER_WEEK = 7;
 
 /** Returns formatters for message dates, relative to today in the device's time zone. */
 export function useMessageDates() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components';
 import { TAB_ICONS } from '../constants/tabs';
-import { RADII, SPACING } from '../constants/theme';
+import { RADII, SPACING, TAB_BAR_HEIGHT } from '../constants/theme';
 import { useStyles } from '../hooks/useTheme';
 
 export default function TabButton({ name, isRail, isSelected, unreadCount, onPress }) {
@@ -36,7 +36,7 @@ const createStyles = (palette) => ({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: 52,
-    height: 70,
+    height: TAB_BAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

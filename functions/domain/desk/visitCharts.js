@@ -1,6 +1,5 @@
-import { addDays, addDuration, countDaysBetween, getWeekday } from '../calendar.js';
+import { addDays, addDuration, countDaysBetween, DAYS_PER_WEEK, getWeekday } from '../calendar.js';
 
-const DAYS_PER_WEEK = 7;
 const DEFAULT_FIRST_HOUR = 6;
 const DEFAULT_LAST_HOUR = 21;
 

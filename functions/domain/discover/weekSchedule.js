@@ -1,8 +1,7 @@
 // A gym's opening hours as the dated rows that a visitor reads.
-import { addDays } from '../calendar.js';
+import { addDays, DAYS_PER_WEEK } from '../calendar.js';
 import { getRangesForDate } from '../hours.js';
 
-const DAYS_PER_WEEK = 7;
 const MAX_UPCOMING_EXCEPTIONS = 6;
 
 function describeDate(gym, date) {

@@ -1,5 +1,4 @@
 // Shows the sheet that `sheet.name` selects. `sheet` is { name, membership?, planId? }.
-import { runAfterModalDismissal } from '../../utils/runAfterModalDismissal';
 import CancelSheet from './CancelSheet';
 import ChangePlanSheet from './ChangePlanSheet';
 import CorrectDatesSheet from './CorrectDatesSheet';
@@ -34,11 +33,6 @@ export default function MembershipSheets({ customer, sheet, onChange }) {
   const { name, membership, planId } = sheet;
   const SelectedSheet = SHEETS[name];
 
-  function sellAtEnd(nextPlanId) {
-    onChange(null);
-    runAfterModalDismissal(() => onChange({ name: 'sell', planId: nextPlanId }));
-  }
-
   return (
     <SelectedSheet
       customer={customer}
@@ -46,7 +40,7 @@ export default function MembershipSheets({ customer, sheet, onChange }) {
       membershipId={membership?.id}
       planId={planId ?? membership?.planId}
       onAction={(nextName) => onChange({ name: nextName, membership })}
-      onChangeAtEnd={sellAtEnd}
+      onChangeAtEnd={(nextPlanId) => onChange({ name: 'sell', planId: nextPlanId })}
       onClose={() => onChange(null)}
     />
   );

@@ -2,7 +2,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow, PagedList, Sheet } from '..';
 import { useMembershipText } from '../../hooks/useMembershipText';
-import { runAfterModalDismissal } from '../../utils/runAfterModalDismissal';
 import MembershipBadge from './MembershipBadge';
 
 export default function PastMembershipsSheet({ query, memberships, onSelect, onClose }) {
@@ -11,7 +10,7 @@ export default function PastMembershipsSheet({ query, memberships, onSelect, onC
 
   function selectMembership(membership) {
     onClose();
-    runAfterModalDismissal(() => onSelect(membership));
+    onSelect(membership);
   }
 
   const renderItem = ({ item }) => (

@@ -1,6 +1,7 @@
 // One toggle of the profile's `notifications`.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CHANNEL_ICONS } from '../../constants/reminders';
 import { showErrorToast, SwitchRow } from '..';
 import { useAction } from '../../hooks/useAction';
 import { updateProfile } from '../../services/backend/accounts';
@@ -10,9 +11,7 @@ const ICONS = {
   messages: 'chatbubbles-outline',
   reminders: 'alarm-outline',
   sales: 'card-outline',
-  push: 'notifications-outline',
-  email: 'mail-outline',
-  sms: 'chatbox-ellipses-outline',
+  ...CHANNEL_ICONS,
 };
 
 /** A channel that is not `isReady` shows as off, and can be turned on only if it has `onSetUp`. */

@@ -1,6 +1,7 @@
 // One membership as its member sees it. `gymMemberships` are all of theirs at the same gym.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
 import { Button, IconButton, ListRow, RowGroup, Screen, Sheet } from '..';
 import { useGym, useOpenGym } from '../../hooks/useGym';
 import { useLiveList } from '../../hooks/useLiveQuery';
@@ -18,6 +19,7 @@ import RenewalOffer from './RenewalOffer';
 
 export default function PassView({ membership, gymMemberships }) {
   const { t } = useTranslation();
+  const { formatDate } = useFormat();
   const openScreen = useOpenScreen();
   const openGym = useOpenGym();
   const { gymId, memberUserId, timeZone } = membership;
@@ -85,7 +87,13 @@ export default function PassView({ membership, gymMemberships }) {
         />
       </RowGroup>
       {sheetName === 'receipts' && (
-        <ReceiptsSheet query={receipts} onSelect={openReceipt} onClose={closeSheet} />
+        <ReceiptsSheet
+          title={t('passes.pass.receipts')}
+          query={receipts}
+          listDetails={({ date }) => [formatDate(date)]}
+          onSelect={openReceipt}
+          onClose={closeSheet}
+        />
       )}
       {sheetName === 'visits' && (
         <Sheet title={t('passes.pass.visits')} subtitle={membership.gymName} isTall onClose={closeSheet}>

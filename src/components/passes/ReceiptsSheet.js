@@ -1,11 +1,11 @@
-// The receipts of one of the member's memberships.
+// The receipts of one membership, for its member or the owner. `listDetails(payment)` starts each row's hint.
 import { useTranslation } from 'react-i18next';
 import { ListRow, QueryState, RowGroup, Sheet, SkeletonList } from '..';
 import { useFormat } from '../../hooks/useFormat';
 
-export default function ReceiptsSheet({ query, onSelect, onClose }) {
+export default function ReceiptsSheet({ query, listDetails, onSelect, ...sheetProps }) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormat();
+  const { formatMoney } = useFormat();
   const emptyState = {
     icon: 'receipt-outline',
     title: t('memberships.payments.emptyTitle'),
@@ -13,7 +13,7 @@ export default function ReceiptsSheet({ query, onSelect, onClose }) {
   };
 
   return (
-    <Sheet title={t('passes.pass.receipts')} onClose={onClose}>
+    <Sheet {...sheetProps}>
       <QueryState query={query} empty={emptyState} skeleton={<SkeletonList rowCount={1} />}>
         <RowGroup>
           {query.data.map((payment) => (
@@ -21,7 +21,7 @@ export default function ReceiptsSheet({ query, onSelect, onClose }) {
               key={payment.id}
               icon="receipt-outline"
               title={t('memberships.receipt.numbered', { number: payment.receiptNumber })}
-              hint={[formatDate(payment.date), t(`memberships.receipt.states.${payment.state}`)].join(' · ')}
+              hint={[...listDetails(payment), t(`memberships.receipt.states.${payment.state}`)].join(' · ')}
               value={formatMoney(payment.amountMinor, payment.currency)}
               hasChevron
               onPress={() => onSelect(payment)}

@@ -8,7 +8,6 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { getCurrencyChangeQuery } from '../../services/backend/listings';
 import { listCurrencyOptions } from '../../utils/regionOptions';
-import { runAfterModalDismissal } from '../../utils/runAfterModalDismissal';
 
 export default function GymCurrencyScreen() {
   const { t } = useTranslation();
@@ -18,7 +17,7 @@ export default function GymCurrencyScreen() {
   const [newCurrency, setNewCurrency] = useState(null);
 
   function selectCurrency(currency) {
-    if (currency !== gym.currency) runAfterModalDismissal(() => setNewCurrency(currency));
+    if (currency !== gym.currency) setNewCurrency(currency);
   }
 
   function finishChange() {
