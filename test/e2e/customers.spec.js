@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { getButton } from '../support/browser/locators.js';
 import { createImageBase64 } from '../support/createImage.js';
 import { expect, test } from '../support/playwright.js';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 async function addCustomer(gym, name, details) {
   return (await gym.call('createCustomer', { customer: { name, ...details } })).customerId;

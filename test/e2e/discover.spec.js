@@ -1,3 +1,4 @@
+import { getButton } from '../support/browser/locators.js';
 import { copyGym, offsetPosition } from '../support/copyGym.js';
 import { createImageBase64 } from '../support/createImage.js';
 import { expect, test } from '../support/playwright.js';
@@ -10,7 +11,6 @@ const IN_AUSTIN = {
 // After a failed request, the SDK tests connectivity by loading cleardot.gif.
 const FIRESTORE_URL = /google\.firestore|cleardot\.gif/;
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getCard = (page, name) => page.getByTestId('gym-name').filter({ hasText: name, visible: true });
 
 /** The list recycles its rows, so their order on screen is not their order in the document. */

@@ -1,10 +1,10 @@
+import { getButton } from '../support/browser/locators.js';
 import { createThreadFixture } from '../support/createThreadFixture.js';
 import { restartOffline } from '../support/browser/restartOffline.js';
 import { submitSignIn } from '../support/browser/submitSignIn.js';
 import { createImage } from '../support/createImage.js';
 import { expect, test } from '../support/playwright.js';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getInput = (page) => page.getByRole('textbox', { name: 'Message' });
 
 async function sendMessage(page, text) {
