@@ -1,6 +1,6 @@
 // The frame of every page: safe area, header, offline strip, keyboard handling, entry motion and footer.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTHS, SPACING } from '../constants/theme';
@@ -33,6 +33,9 @@ export default function Screen({
   const ownScrollRef = useRef(null);
   const inputScrollProps = useFocusedInputScroll(scrollRef ?? ownScrollRef);
 
+  // Never reset: a KeyboardAvoidingView that is disabled while the keyboard is open keeps its padding.
+  const [shrinksForKeyboard, setShrinksForKeyboard] = useState(false);
+  if (!shrinksForKeyboard && (footer || !isScrollable)) setShrinksForKeyboard(true);
   const insetStyle = {
     paddingTop: isEdgeToEdge ? 0 : insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
@@ -43,7 +46,7 @@ export default function Screen({
 
   return (
     <View style={[styles.page, insetStyle]}>
-      <KeyboardAvoidingView behavior="padding" enabled={Boolean(footer) || !isScrollable} style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" enabled={shrinksForKeyboard} style={styles.fill}>
         <View style={columnStyle}>
           {header === undefined ? <ScreenHeader {...headerProps} /> : header}
           <OfflineBanner style={isEdgeToEdge && !header && { marginTop: insets.top + SPACING.xs }} />
@@ -52,11 +55,11 @@ export default function Screen({
           {isScrollable ? (
             <KeyboardAwareScrollView
               ref={scrollRef ?? ownScrollRef}
-              enabled={!footer}
+              enabled={!shrinksForKeyboard}
               bottomOffset={SPACING.xxl}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.grow}
-              {...(footer && inputScrollProps)}
+              {...(shrinksForKeyboard && inputScrollProps)}
             >
               <View style={[styles.grow, contentStyle]}>{children}</View>
             </KeyboardAwareScrollView>

@@ -1,12 +1,13 @@
-// A brief message that hides itself. It sits above the tab bar, or at the top edge while a sheet is open.
+// A brief message that hides itself: above the tab bar or keyboard, or at the top edge while a sheet is open.
 import { useEffect } from 'react';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTHS, RADII, SPACING, TAB_BAR_HEIGHT, TONE_ICONS } from '../constants/theme';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
 import { useStyles } from '../hooks/useTheme';
 import { hideToast } from '../stores/feedback';
 import Icon from './Icon';
+import { KeyboardStickyView } from './keyboardViews';
 import Row from './Row';
 import Text from './Text';
 import TextLink from './TextLink';
@@ -33,7 +34,7 @@ export default function Toast({ toast, edge }) {
   }
 
   return (
-    <View style={[styles.anchor, { [edge]: offset }]}>
+    <KeyboardStickyView enabled={edge === 'bottom'} style={[styles.anchor, { [edge]: offset }]}>
       <Animated.View style={[styles.toast, entryStyle, { pointerEvents: action ? 'auto' : 'none' }]}>
         <Row role="status" style={styles.message}>
           <Icon name={TONE_ICONS[tone]} tone={tone} />
@@ -41,7 +42,7 @@ export default function Toast({ toast, edge }) {
         </Row>
         {action && <TextLink label={action.label} onPress={handleAction} />}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -5,3 +5,4 @@ import { ScrollView, View } from 'react-native';
 export const KeyboardAvoidingView = View;
 export const KeyboardAwareScrollView = ScrollView;
 export const KeyboardProvider = Fragment;
+export const KeyboardStickyView = View;

@@ -4,7 +4,15 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { BackHandler, Linking, Modal, Platform, TextInput } from 'react-native';
-import { askConfirmation, DateField, ScreenHeader, Sheet, TextField } from '../../src/components';
+import {
+  askConfirmation,
+  DateField,
+  Screen,
+  ScreenHeader,
+  Sheet,
+  Text,
+  TextField,
+} from '../../src/components';
 import PhotoErrorNotice from '../../src/components/photos/PhotoErrorNotice';
 import { ScreenFocusContext } from '../../src/components/ScreenFocusContext';
 import { useFocusedInputScroll } from '../../src/hooks/useFocusedInputScroll';
@@ -37,6 +45,14 @@ test('a denied camera links to the system settings', () => {
   fireEvent.press(screen.getByText('Enable camera in settings'));
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a screen keeps following the keyboard after its footer is removed', () => {
+  render(<Screen header={null} footer={<Text>Refund</Text>} />);
+
+  screen.rerender(<Screen header={null} />);
+
+  expect(screen.UNSAFE_getByProps({ behavior: 'padding' }).props.enabled).toBe(true);
 });
 
 if (Platform.OS === 'ios') {
