@@ -1,5 +1,6 @@
 import { createURL } from 'expo-linking';
 import { isTab } from '../constants/tabs';
+import { isPendingReturnLink } from '../services/device/hostedPage';
 import { ROUTES } from './routes';
 
 function mapPathsByName(routes) {
@@ -12,6 +13,8 @@ export function createLinking(appUrl) {
   const stackPaths = mapPathsByName(ROUTES.filter(({ name }) => !isTab(name)));
   return {
     prefixes: [createURL('/'), appUrl],
+    // The purchase may have opened its pass already, and the return link would open Checkout over it.
+    filter: (url) => !isPendingReturnLink(url),
     config: { screens: { Tabs: { screens: tabPaths }, ...stackPaths } },
   };
 }

@@ -4,3 +4,7 @@
 export async function openHostedPage(url) {
   window.location.assign(url);
 }
+
+export function isPendingReturnLink() {
+  return false;
+}
