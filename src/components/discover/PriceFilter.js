@@ -72,8 +72,9 @@ export default function PriceFilter({ gyms, currency, value, onChange }) {
   // The slider's last step means "no limit". A percentile keeps one costly gym from squeezing the scale.
   const highPriceMinor = prices[Math.ceil(prices.length * SCALE_PERCENTILE) - 1] ?? 0;
   const rangeMinor = (Math.ceil((highPriceMinor * SCALE_HEADROOM) / unitMinor) + 1) * unitMinor;
-  const formatSliderValue = (amountMinor) =>
-    amountMinor < rangeMinor ? formatAmount(Math.round(amountMinor)) : '';
+  // The slider counts major units: iOS holds its value in a 32-bit float, which rounds large amounts.
+  const formatSliderValue = (amountMajor) =>
+    amountMajor * unitMinor < rangeMinor ? String(Math.round(amountMajor)) : '';
 
   function applyLimit(newText, newBasis) {
     setText(newText);
@@ -101,9 +102,9 @@ export default function PriceFilter({ gyms, currency, value, onChange }) {
             <Slider
               key={rangeMinor}
               inverted={direction === 'rtl'}
-              maximumValue={rangeMinor}
-              step={unitMinor}
-              value={Math.min(value?.amountMinor ?? rangeMinor, rangeMinor)}
+              maximumValue={rangeMinor / unitMinor}
+              step={1}
+              value={Math.min(value?.amountMinor ?? rangeMinor, rangeMinor) / unitMinor}
               onValueChange={(amountMinor) => setText(formatSliderValue(amountMinor))}
               onSlidingComplete={(amountMinor) => applyLimit(formatSliderValue(amountMinor), basis)}
               minimumTrackTintColor={palette.accent}

@@ -39,7 +39,9 @@ export default function ResultsView({ results, isMapExpanded, onToggleMap, onCha
         selectedGymId={selectedGym?.id}
         isLarge={isWide || isMapExpanded}
         onSelect={(gymId) => setLastSelection({ gymId, centre, source: 'map' })}
-        style={isMapExpanded ? styles.expandedMap : embeddedStyle}
+        style={
+          isMapExpanded ? [styles.expandedMap, !isWide && { marginBottom: insets.bottom }] : embeddedStyle
+        }
       >
         {/* The zoom buttons keep the opposite corner in every language. */}
         <DirectionView direction="ltr" style={styles.toggle}>
@@ -50,7 +52,7 @@ export default function ResultsView({ results, isMapExpanded, onToggleMap, onCha
           />
         </DirectionView>
         {isMapExpanded && (
-          <View style={[styles.preview, isWide && styles.cornerPreview, { marginBottom: insets.bottom }]}>
+          <View style={[styles.preview, isWide && styles.cornerPreview]}>
             {selectedGym && (
               <GymCard
                 gym={selectedGym}
