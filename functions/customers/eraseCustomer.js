@@ -6,6 +6,7 @@ import { commitAccount, getRuleContext } from '../memberships/commitCustomer.js'
 import { buildCustomerQuery, readAccount } from '../memberships/readAccount.js';
 import { deletePhoto } from '../photos/photoStore.js';
 import { forEachPage } from '../runtime/documents.js';
+import { runJobSteps } from '../runtime/jobSteps.js';
 import { pruneTags } from './tagCatalog.js';
 
 // The collections outside the customer commit that hold a copy of something personal.
@@ -57,7 +58,7 @@ export async function eraseCustomer(context, customerId) {
 
 /** Completes the erasures that were interrupted after their transaction. */
 export function finishErasures(context) {
-  return forEachPage(context.db.collection('pendingErasures'), async (erasures) => {
-    for (const { id, gymId } of erasures) await eraseCopies({ ...context, gym: { id: gymId } }, id);
-  });
+  return runJobSteps(context, context.db.collection('pendingErasures'), ({ id, gymId }) =>
+    eraseCopies({ ...context, gym: { id: gymId } }, id),
+  );
 }

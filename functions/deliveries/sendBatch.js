@@ -73,6 +73,15 @@ function prepareTask(context, batch, { snapshot, delivery, recipient, route }) {
   return message;
 }
 
+function commitOutcomes(context, results) {
+  const batch = context.db.batch();
+  for (const { snapshot, ...outcome } of results) {
+    if (outcome.retryDelayMs) requeueDelivery(context, batch, snapshot, outcome);
+    else settleDelivery(context, batch, snapshot, outcome);
+  }
+  return tryConditionalWrite(batch.commit());
+}
+
 /**
  * Claims `tasks` in one commit, sends them concurrently and records the outcomes in a second commit. It does
  * nothing if any of them has changed since it was read. Returns the channel of each message that may have gone out.
@@ -91,12 +100,10 @@ export async function sendBatch(context, tasks) {
       ...(await attemptSend(context, task)),
     })),
   );
-  const outcomeBatch = context.db.batch();
-  for (const { snapshot, ...outcome } of results) {
-    if (outcome.retryDelayMs) requeueDelivery(context, outcomeBatch, snapshot, outcome);
-    else settleDelivery(context, outcomeBatch, snapshot, outcome);
+  // Deleting an account or undoing an import deletes deliveries, and one missing document fails the whole commit.
+  if (!(await commitOutcomes(context, results))) {
+    await Promise.all(results.map((result) => commitOutcomes(context, [result])));
   }
-  await tryConditionalWrite(outcomeBatch.commit());
   return results
     .filter(({ status, reason }) => status === 'sent' || reason === UNKNOWN_OUTCOME.reason)
     .map(({ channel }) => channel);

@@ -2,7 +2,9 @@
 import { pruneTags } from '../customers/tagCatalog.js';
 import { MINUTE_MS } from '../domain/calendar.js';
 import { ACTIVE_IMPORT_STATUSES, isImportActive } from '../domain/imports/status.js';
-import { forEachPage, readDocument, readGymDocument } from '../runtime/documents.js';
+import { createGymContext } from '../runtime/createGymContext.js';
+import { readGymDocument } from '../runtime/documents.js';
+import { runJobSteps } from '../runtime/jobSteps.js';
 import { addNextChunk } from './addNextChunk.js';
 import { removeNextPage } from './undoImport.js';
 
@@ -28,19 +30,12 @@ export async function advanceImport(context, importId, maxStepCount = STEPS_PER_
   return { status: importRun.status };
 }
 
-async function resumeImport(context, { id, gymId }) {
-  try {
-    const gym = await readDocument(context.db.collection('gyms').doc(gymId));
-    if (gym) await advanceImport({ ...context, gym }, id, STEPS_PER_JOB_RUN);
-  } catch (error) {
-    context.logger.error(`Failed to resume importId=${id}`, error);
-  }
+async function resumeImport(context, { id, gymId, updatedAt }) {
+  if (context.now - updatedAt < STALL_TIMEOUT_MS) return;
+  await advanceImport(await createGymContext(context, gymId), id, STEPS_PER_JOB_RUN);
 }
 
 export function resumeStalledImports(context) {
   const query = context.db.collection('imports').where('status', 'in', ACTIVE_IMPORT_STATUSES);
-  return forEachPage(query, async (importRuns) => {
-    const stalledRuns = importRuns.filter(({ updatedAt }) => context.now - updatedAt >= STALL_TIMEOUT_MS);
-    for (const importRun of stalledRuns) await resumeImport(context, importRun);
-  });
+  return runJobSteps(context, query, (importRun) => resumeImport(context, importRun));
 }

@@ -1,6 +1,9 @@
 import { buildPhotoUrls } from '../photos/publicPhotos.js';
-import { forEachPage, readDocument } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
+import { runJobSteps } from '../runtime/jobSteps.js';
 import { syncThreadCopies } from './gymDocuments.js';
+
+const REFRESH_CONCURRENCY = 20;
 
 /** Returns the gym document's fields for `photos`, the first of which is the cover. */
 export function buildPhotoFields(context, photos) {
@@ -24,5 +27,7 @@ async function refreshGymPhotoUrls(context, outdatedGym) {
 /** Rewrites the stored photo URLs of every gym after the PHOTO_URL setting has changed. */
 export function refreshPhotoUrls(context) {
   const query = context.db.collection('gyms').where('photoBaseUrl', '!=', context.settings.photoUrl);
-  return forEachPage(query, (gyms) => Promise.all(gyms.map((gym) => refreshGymPhotoUrls(context, gym))));
+  return runJobSteps(context, query, (gym) => refreshGymPhotoUrls(context, gym), {
+    concurrency: REFRESH_CONCURRENCY,
+  });
 }

@@ -7,7 +7,9 @@ import { applyClosure, getClosureThresholdDate } from '../domain/memberships/adj
 import { assertDateInRange } from '../domain/memberships/limits.js';
 import { closureSchema } from '../domain/memberships/schemas.js';
 import { gymInputSchema } from '../domain/schemas.js';
-import { forEachPage, readDocument, readDocuments } from '../runtime/documents.js';
+import { createGymContext } from '../runtime/createGymContext.js';
+import { readDocument, readDocuments } from '../runtime/documents.js';
+import { runJobSteps } from '../runtime/jobSteps.js';
 import { commitCustomer, getRuleContext } from './commitCustomer.js';
 import { COMMIT_CONCURRENCY } from './updateMemberships.js';
 
@@ -89,11 +91,9 @@ export const extendForClosure = {
 export async function resumeClosures(context) {
   const { db, now } = context;
   const stalledQuery = db.collection('closureRuns').where('resumeAt', '<=', now).orderBy('resumeAt');
-  await forEachPage(stalledQuery, async (stalledRuns) => {
-    for (const stalledRun of stalledRuns) {
-      const gym = await readDocument(db.collection('gyms').doc(stalledRun.gymId));
-      let run = stalledRun;
-      while (!run.isDone) run = await processNextPage({ ...context, gym }, run);
-    }
+  await runJobSteps(context, stalledQuery, async (stalledRun) => {
+    const gymContext = await createGymContext(context, stalledRun.gymId);
+    let run = stalledRun;
+    while (!run.isDone) run = await processNextPage(gymContext, run);
   });
 }

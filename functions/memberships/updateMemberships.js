@@ -1,20 +1,15 @@
 // The membership job. `nextChangeAt` is midnight in the gym's own zone, so one query serves every zone and
 // catches up after a missed run.
-import pMap from 'p-map';
-import { forEachPage, readDocument } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
+import { runJobSteps } from '../runtime/jobSteps.js';
 import { commitCustomer } from './commitCustomer.js';
 
 export const COMMIT_CONCURRENCY = 10;
 
-async function refreshCustomer(context, customerId) {
-  try {
-    await context.db.runTransaction((transaction) =>
-      commitCustomer(context, transaction, customerId, (account) => account),
-    );
-  } catch (error) {
-    // The customer stays due, so the next run retries; the others must not wait for it.
-    context.logger.error(`Failed to refresh customerId=${customerId}`, error);
-  }
+function refreshCustomer(context, customerId) {
+  return context.db.runTransaction((transaction) =>
+    commitCustomer(context, transaction, customerId, (account) => account),
+  );
 }
 
 export async function updateMemberships(context) {
@@ -25,9 +20,7 @@ export async function updateMemberships(context) {
     return gymReads.get(gymId);
   };
   const dueQuery = db.collection('customers').where('nextChangeAt', '<=', now).orderBy('nextChangeAt');
-  await forEachPage(dueQuery, (customers) =>
-    pMap(customers, async ({ id, gymId }) => refreshCustomer({ ...context, gym: await readGym(gymId) }, id), {
-      concurrency: COMMIT_CONCURRENCY,
-    }),
-  );
+  const handleCustomer = async ({ id, gymId }) =>
+    refreshCustomer({ ...context, gym: await readGym(gymId) }, id);
+  await runJobSteps(context, dueQuery, handleCustomer, { concurrency: COMMIT_CONCURRENCY });
 }

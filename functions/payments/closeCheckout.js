@@ -4,7 +4,8 @@ import { failCheckout } from '../domain/memberships/checkout.js';
 import { assertReason } from '../domain/ReasonError.js';
 import { idSchema } from '../domain/schemas.js';
 import { createGymContext } from '../runtime/createGymContext.js';
-import { forEachPage, readDocument } from '../runtime/documents.js';
+import { readDocument } from '../runtime/documents.js';
+import { runJobSteps } from '../runtime/jobSteps.js';
 import { commitPayment, getOnlinePaymentReference } from './commitPayment.js';
 import { callProvider } from './provider.js';
 
@@ -44,21 +45,15 @@ export const cancelCheckout = {
 
 // `expiresAt` stays set until the provider has answered, so a later run closes a session that this one could not.
 async function expirePayment(context, payment) {
-  try {
-    await failPayment(context, payment, 'timed_out');
-    await closeSession(context, payment);
-    await getOnlinePaymentReference(context, payment.id).update({ expiresAt: null });
-  } catch (error) {
-    context.logger.error(`Could not expire the checkout with transactionId=${payment.id}`, error);
-  }
+  await failPayment(context, payment, 'timed_out');
+  await closeSession(context, payment);
+  await getOnlinePaymentReference(context, payment.id).update({ expiresAt: null });
 }
 
 export const expireCheckouts = {
   intervalMinutes: 5,
   run(context) {
     const query = context.db.collection('onlinePayments').where('expiresAt', '<=', context.now);
-    return forEachPage(query, async (payments) => {
-      for (const payment of payments) await expirePayment(context, payment);
-    });
+    return runJobSteps(context, query, (payment) => expirePayment(context, payment));
   },
 };

@@ -2,7 +2,8 @@
 import { DAY_MS, MINUTE_MS } from '../domain/calendar.js';
 import { failRefund, reopenRefund, settleRefund } from '../domain/memberships/refunds.js';
 import { createGymContext } from '../runtime/createGymContext.js';
-import { forEachPage, readDocument, readDocuments } from '../runtime/documents.js';
+import { readDocument, readDocuments } from '../runtime/documents.js';
+import { runJobSteps } from '../runtime/jobSteps.js';
 import { commitPayment } from './commitPayment.js';
 import { sendRefundFailureNotice } from './notices.js';
 
@@ -85,8 +86,6 @@ export const reconcileRefunds = {
   intervalMinutes: 15,
   run(context) {
     const query = context.db.collection('providerRefunds').where('retryAt', '<=', context.now);
-    return forEachPage(query, async (refunds) => {
-      for (const { id } of refunds) await submitRefund(context, id);
-    });
+    return runJobSteps(context, query, ({ id }) => submitRefund(context, id));
   },
 };

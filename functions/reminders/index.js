@@ -1,6 +1,6 @@
 import { sendDueDeliveries } from '../deliveries/sendDeliveries.js';
 import { MINUTE_MS } from '../domain/calendar.js';
-import { forEachPage } from '../runtime/documents.js';
+import { runJobSteps } from '../runtime/jobSteps.js';
 import { getGymConsent, setGymConsent } from './consent.js';
 import { smsInbound, unsubscribe } from './optOutRoutes.js';
 import { cancelOutreach, createOutreach, previewOutreach } from './outreachEndpoints.js';
@@ -11,13 +11,9 @@ import { refreshOutreach, startOutreach } from './runOutreach.js';
 // Ends well before the function's timeout, which would leave claimed deliveries with an unknown outcome.
 const SEND_LIMIT_MS = 3 * MINUTE_MS;
 
-function forEachDueOutreach({ db, now }, handleOutreach) {
-  return forEachPage(
-    db.collection('outreaches').where('dueAt', '<=', now).orderBy('dueAt'),
-    async (outreaches) => {
-      for (const outreach of outreaches) await handleOutreach(outreach);
-    },
-  );
+function forEachDueOutreach(context, handleOutreach) {
+  const query = context.db.collection('outreaches').where('dueAt', '<=', context.now).orderBy('dueAt');
+  return runJobSteps(context, query, handleOutreach);
 }
 
 async function sendDeliveries(context) {

@@ -10,9 +10,10 @@ import { HOUR_MS } from '../domain/calendar.js';
 import { canGymSend } from '../domain/reminders/routing.js';
 import { getDueEndDates, getNextSendInstant, isReminderApplicable } from '../domain/reminders/rules.js';
 import { convertSnapshot, forEachPage } from '../runtime/documents.js';
+import { tryJobStep } from '../runtime/jobSteps.js';
 import { buildPlanCustomersQuery } from './audiences.js';
 
-const RULE_PAGE_SIZE = 100;
+export const RULE_PAGE_SIZE = 100;
 const RULE_CONCURRENCY = 10;
 // A rule runs again during the day for memberships that were sold or changed since the morning.
 const RULE_INTERVAL_MS = HOUR_MS;
@@ -73,7 +74,9 @@ async function runRules(context, snapshots) {
     await tryConditionalWrite(snapshot.ref.update({ nextRunAt }, requireUnchanged(snapshot)));
   }
 
-  await pMap(snapshots, runRule, { concurrency: RULE_CONCURRENCY, stopOnError: false });
+  await pMap(snapshots, (snapshot) => tryJobStep(context, snapshot.id, () => runRule(snapshot)), {
+    concurrency: RULE_CONCURRENCY,
+  });
 }
 
 /** Queues a delivery for each customer whom a due rule applies to. The sender holds them to the send window. */
@@ -82,7 +85,9 @@ export async function queueReminders(context) {
     .collection('reminderRules')
     .where('nextRunAt', '<=', context.now)
     .limit(RULE_PAGE_SIZE);
-  for (let page = await query.get(); !page.empty; page = await query.get()) {
+  let page = await query.get();
+  while (!page.empty) {
     await runRules(context, page.docs);
+    page = await query.startAfter(page.docs.at(-1)).get();
   }
 }

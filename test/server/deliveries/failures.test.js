@@ -89,6 +89,19 @@ test('one bad address fails alone', async (t) => {
   });
 });
 
+test('a delivery that is deleted while it is sent leaves the outcomes of its batch intact', async () => {
+  const outreach = await createDueOutreach(2);
+  server.ports.email = {
+    async send({ to }) {
+      if (to !== 'member0@example.com') return;
+      const [{ id }] = await server.list('deliveries', { customerName: 'Member 0', status: 'queued' });
+      await server.db.doc(`deliveries/${id}`).delete();
+    },
+  };
+  await runSenderAfter(0);
+  assert.deepEqual(await outreach.getOutcomes(), { 'Member 1': 'sent' });
+});
+
 test('an unreachable SMTP server is tried four times, and the outreach then fails', async (t) => {
   const smtp = await startScriptedSmtpServer();
   await smtp.close();
