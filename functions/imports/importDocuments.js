@@ -6,7 +6,7 @@ import { readDocuments } from '../runtime/documents.js';
 
 // Both limits keep a chunk under 1 MiB, and its commit, with index entries, under 10 MiB.
 const MAX_CHUNK_RECORDS = 100;
-const MAX_CHUNK_TERMS = 150;
+export const MAX_CHUNK_TERMS = 150;
 const CHUNK_RETENTION_MS = 30 * DAY_MS;
 
 export function queryGymImports({ db, gym }) {

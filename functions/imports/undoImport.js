@@ -1,6 +1,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { readDocument, readDocuments, readGymDocument } from '../runtime/documents.js';
-import { assertNoActiveImport, updateImport } from './importDocuments.js';
+import { assertNoActiveImport, MAX_CHUNK_TERMS, updateImport } from './importDocuments.js';
 
 // The most values that an `in` filter takes.
 const UNDO_PAGE_SIZE = 30;
@@ -50,15 +50,28 @@ async function finishUndo(context, transaction, importRun) {
   return updateImport(context, transaction, importRun, { status: 'undone' });
 }
 
-/** Removes the untouched customers among the import's next page, or finishes the undo after the last. */
-export async function removeNextPage(context, transaction, importRun) {
-  const { id: importId, undoCursor } = importRun;
-  const query = context.db
+/** A page holds no more memberships than a chunk, because deleting them has the same commit size limit. */
+async function listNextPageReferences({ db }, { id: importId, undoCursor }) {
+  const query = db
     .collection('customers')
     .where('importId', '==', importId)
     .orderBy(FieldPath.documentId())
+    .select('membershipCount')
     .limit(UNDO_PAGE_SIZE);
-  const references = await listReferences(undoCursor ? query.startAfter(undoCursor) : query);
+  const { docs } = await (undoCursor ? query.startAfter(undoCursor) : query).get();
+  const references = [];
+  let termCount = 0;
+  for (const snapshot of docs) {
+    termCount += snapshot.get('membershipCount');
+    if (termCount > MAX_CHUNK_TERMS && references.length > 0) break;
+    references.push(snapshot.ref);
+  }
+  return references;
+}
+
+/** Removes the untouched customers among the import's next page, or finishes the undo after the last. */
+export async function removeNextPage(context, transaction, importRun) {
+  const references = await listNextPageReferences(context, importRun);
   if (references.length === 0) return finishUndo(context, transaction, importRun);
 
   const snapshots = await transaction.getAll(...references, { fieldMask: ['modifiedAt'] });

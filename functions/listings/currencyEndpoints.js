@@ -14,13 +14,14 @@ const planPriceSchema = z.object({
   joiningFeeMinor: amountMinorSchema.default(0),
 });
 
-// An import can record balances without a membership, and those can then be paid.
+// An import can record balances without a membership. They can then be paid, and an undo may keep some.
 async function isCurrencyLocked({ db, gym }, transaction) {
   const queryFirst = (collectionName) => db.collection(collectionName).where('gymId', '==', gym.id).limit(1);
   const queries = [
     queryFirst('memberships'),
     queryFirst('transactions'),
     queryFirst('imports').where('status', 'in', ['running', 'completed', 'undoing']),
+    queryFirst('imports').where('keptCount', '>', 0),
   ];
   const results = await Promise.all(queries.map((query) => readDocuments(query, transaction)));
   return results.flat().length > 0;

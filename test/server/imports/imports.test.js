@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { collection, doc, getDoc, getDocs, query, updateDoc, where } from 'firebase/firestore';
-import { MINUTE_MS } from '../../../functions/domain/calendar.js';
+import { addDays, MINUTE_MS } from '../../../functions/domain/calendar.js';
+import { advanceImport } from '../../../functions/imports/advanceImport.js';
 import { finishImport, getImportListQuery } from '../../../src/services/backend/imports.js';
 import { DEFAULT_PLAN } from '../../support/createFixtures.js';
 import { createTestServer } from '../../support/createTestServer.js';
@@ -148,6 +149,31 @@ describe('undo', () => {
       documentLists.flat().map(({ id }) => id),
       [gym.planId],
     );
+  });
+
+  test('removes at most 150 memberships in one transaction', async () => {
+    const gym = await createGym();
+    const rows = ['Ana', 'Ben', 'Cleo'].flatMap((name) =>
+      Array.from(
+        { length: 51 },
+        (_value, index) => `${name},${name}@example.com,${addDays('2026-01-01', index)}`,
+      ),
+    );
+    const importId = await importCsv(gym, ['Name,Email,End date', ...rows].join('\n'));
+    await gym.call('undoImport', { importId });
+    await advanceImport(server.createContext({ gym: await server.read('gyms', gym.gymId) }), importId, 1);
+    assert.equal((await gym.list('memberships')).length, 51);
+    await undoImport({ ...gym, importId });
+    assert.deepEqual(await gym.list('memberships'), []);
+  });
+
+  test('leaves the currency locked while it keeps a customer with an imported balance', async () => {
+    const gym = await createGym();
+    const importId = await importCsv(gym, 'Name,Balance\nAna Silva,25');
+    const { id: customerId } = await gym.findCustomer('Ana Silva');
+    await gym.call('addCustomerNote', { customerId, note: 'Pays on Friday' });
+    await undoImport({ ...gym, importId });
+    assert.equal((await gym.call('previewCurrencyChange')).isLocked, true);
   });
 
   test('keeps a customer who changed since, with their plan', async () => {
