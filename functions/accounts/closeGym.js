@@ -1,17 +1,29 @@
 import { eraseCustomer } from '../customers/eraseCustomer.js';
 import { renameGymInThreads } from '../messaging/threadCopies.js';
 import { deletePhotosWhere } from '../photos/photoStore.js';
-import { deleteDocumentsWhere, forEachPage } from '../runtime/documents.js';
+import { deleteDocumentsWhere, readDocuments } from '../runtime/documents.js';
 
 const COLLECTIONS_WITH_GYM_ID = ['reminderRules', 'imports', 'importChunks', 'claimCodes'];
 const COLLECTIONS_KEYED_BY_GYM = ['gymDrafts', 'gymTransfers', 'inboxes', 'payoutAccounts'];
 
-// Once the owner has left, nobody could read these records or ask for their erasure.
-function eraseUnlinkedCustomers(context) {
-  const customers = context.db.collection('customers').where('gymId', '==', context.gym.id);
-  return forEachPage(customers.where('userId', '==', null), async (page) => {
-    for (const { id } of page.filter(({ erasedAt }) => !erasedAt)) await eraseCustomer(context, id);
-  });
+/**
+ * Once the owner has left, nobody could read these records or ask for their erasure. Returns false if
+ * `timeLimitMs` passed before the last one was erased.
+ */
+export async function eraseUnlinkedCustomers(context, timeLimitMs) {
+  const { db, gym, clock } = context;
+  const deadline = clock.now() + timeLimitMs;
+  const query = db
+    .collection('customers')
+    .where('gymId', '==', gym.id)
+    .where('userId', '==', null)
+    .where('erasedAt', '==', null);
+  while (clock.now() < deadline) {
+    const [customer] = await readDocuments(query.limit(1));
+    if (!customer) return true;
+    await eraseCustomer(context, customer.id);
+  }
+  return false;
 }
 
 /** Shuts down the gym of a deleted owner. Its books stay, so members keep their memberships and receipts. */
@@ -24,7 +36,6 @@ export async function closeGym(context, gym) {
   for (const name of COLLECTIONS_WITH_GYM_ID) await deleteDocumentsWhere(context, name, 'gymId', gym.id);
   for (const name of COLLECTIONS_KEYED_BY_GYM) await db.collection(name).doc(gym.id).delete();
   await deletePhotosWhere(context, 'gymId', '==', gym.id);
-  await eraseUnlinkedCustomers({ ...context, gym });
   // Last, because a resumed clean-up finds the gym by ownerId.
   await reference.update({ ownerId: null });
 }

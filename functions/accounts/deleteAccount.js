@@ -2,18 +2,23 @@
 import { z } from 'zod';
 import { eraseCustomer } from '../customers/eraseCustomer.js';
 import { removeAccountLink } from '../desk/passes.js';
-import { getLocalDate } from '../domain/calendar.js';
+import { getLocalDate, MINUTE_MS } from '../domain/calendar.js';
 import { assertReason } from '../domain/ReasonError.js';
 import { commitCustomer } from '../memberships/commitCustomer.js';
 import { createQrToken } from '../memberships/createQrToken.js';
 import { anonymizeUserInThreads } from '../messaging/threadCopies.js';
 import { deletePhotosWhere } from '../photos/photoStore.js';
 import { createGymContext } from '../runtime/createGymContext.js';
-import { deleteDocumentsWhere, forEachPage, readDocuments } from '../runtime/documents.js';
+import { deleteDocumentsWhere, readDocument, readDocuments } from '../runtime/documents.js';
+import { runJobSteps, tryJobStep } from '../runtime/jobSteps.js';
 import { assertRecentSignIn, catchAuthError } from './authUsers.js';
-import { closeGym } from './closeGym.js';
+import { closeGym, eraseUnlinkedCustomers } from './closeGym.js';
 import { getProfileReference } from './profiles.js';
 import { readLinkedCustomers } from './readLinkedCustomer.js';
+
+// Erasing the customers of a large closed gym exceeds a function's timeout, so each run has a time limit.
+const FIRST_RUN_TIME_LIMIT_MS = 10_000;
+const JOB_TIME_LIMIT_MS = 4 * MINUTE_MS;
 
 async function readOwnedGym({ db }, userId) {
   const [gym = null] = await readDocuments(db.collection('gyms').where('ownerId', '==', userId).limit(1));
@@ -43,32 +48,40 @@ function getTombstoneReference({ db }, userId) {
   return db.collection('deletedUsers').doc(userId);
 }
 
+async function closeOwnedGym(context, userId) {
+  const gym = await readOwnedGym(context, userId);
+  if (!gym) return;
+  // A closed gym has no ownerId, so later runs find its customers through the tombstone.
+  await getTombstoneReference(context, userId).update({ closedGymId: gym.id });
+  await closeGym(context, gym);
+}
+
 async function removeUserRecords(context, userId) {
   await catchAuthError(context.auth.deleteUser(userId), 'auth/user-not-found');
-  const gym = await readOwnedGym(context, userId);
-  if (gym) await closeGym(context, gym);
+  // Before its copies: without a profile, no notice reaches the user and no new thread copies their name.
+  await getProfileReference(context, userId).delete();
+  await closeOwnedGym(context, userId);
   for (const customer of await readLinkedCustomers(context, userId)) await releaseCustomer(context, customer);
   await anonymizeUserInThreads(context, userId);
   await deletePhotosWhere(context, 'readerIds', 'array-contains', userId);
   await deleteDocumentsWhere(context, 'savedGyms', 'userId', userId);
   await deleteDocumentsWhere(context, 'deliveries', 'userId', userId);
-  await getProfileReference(context, userId).delete();
 }
 
-/** A failure leaves the tombstone incomplete, so that finishAccountDeletions tries again. */
-async function tryCleanUp(context, userId) {
-  try {
-    await removeUserRecords(context, userId);
-    await getTombstoneReference(context, userId).update({ isComplete: true });
-  } catch (error) {
-    context.logger.error(`Could not finish deleting userId=${userId}`, error);
-  }
+/** After an error or `timeLimitMs`, the tombstone stays incomplete and finishAccountDeletions continues. */
+async function cleanUpUser(context, userId, timeLimitMs) {
+  await removeUserRecords(context, userId);
+  const { closedGymId } = await readDocument(getTombstoneReference(context, userId));
+  const isComplete =
+    !closedGymId || (await eraseUnlinkedCustomers(await createGymContext(context, closedGymId), timeLimitMs));
+  if (isComplete) await getTombstoneReference(context, userId).update({ isComplete });
 }
 
 export async function deleteUserData(context, userId) {
   // The rules and the endpoint wrapper refuse the user from this write on.
-  await getTombstoneReference(context, userId).set({ deletionRequestedAt: context.now, isComplete: false });
-  await tryCleanUp(context, userId);
+  const tombstone = { deletionRequestedAt: context.now, isComplete: false };
+  await getTombstoneReference(context, userId).set(tombstone, { merge: true });
+  await tryJobStep(context, userId, () => cleanUpUser(context, userId, FIRST_RUN_TIME_LIMIT_MS));
 }
 
 /** What the user is warned of before deleting: running memberships and debts. */
@@ -109,8 +122,6 @@ export const finishAccountDeletions = {
   intervalMinutes: 15,
   run(context) {
     const query = context.db.collection('deletedUsers').where('isComplete', '==', false);
-    return forEachPage(query, async (tombstones) => {
-      for (const { id } of tombstones) await tryCleanUp(context, id);
-    });
+    return runJobSteps(context, query, ({ id }) => cleanUpUser(context, id, JOB_TIME_LIMIT_MS));
   },
 };

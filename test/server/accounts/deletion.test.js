@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { randomUUID } from 'node:crypto';
 import { doc, getDoc } from 'firebase/firestore';
 import { HOUR_MS } from '../../../functions/domain/calendar.js';
@@ -7,6 +7,7 @@ import { createImageBase64 } from '../../support/createImage.js';
 import { createPaymentFixtures } from '../../support/createPaymentFixtures.js';
 import { createTestServer } from '../../support/createTestServer.js';
 import { dumpDatabase } from '../../support/dumpDatabase.js';
+import { storeImportedCustomers } from '../../support/storeImportedCustomers.js';
 
 const server = await createTestServer();
 const { createOnlineGym, buyPlan } = createPaymentFixtures(server);
@@ -160,6 +161,39 @@ test('customers without an account are erased when an owner leaves', async () =>
   await closingGym.call('sellMembership', { ...sale, customer: { name: 'Barnaby Thistlewood' } });
   await closingGym.call('deleteAccount');
   assert.deepEqual(await listMatchingPaths(/thistlewood/i), []);
+});
+
+describe('an owner whose customers take longer to erase than a request may run', () => {
+  /** Deletes the owner of a gym with three customers, on a clock where each transaction takes an hour. */
+  async function deleteOwnerSlowly(t) {
+    const closingGym = await server.createGym({ isPublished: false, hasPhoto: false });
+    const term = { startDate: '2027-03-01', endDate: '2027-03-31' };
+    await storeImportedCustomers(server, closingGym, [term, term, term]);
+    const runTransaction = server.db.runTransaction.bind(server.db);
+    const slowTransaction = t.mock.method(server.db, 'runTransaction', (applyChanges) => {
+      server.clock.advance(HOUR_MS);
+      return runTransaction(applyChanges);
+    });
+    await closingGym.call('deleteAccount');
+    slowTransaction.mock.restore();
+    return closingGym;
+  }
+
+  async function countUnerasedCustomers({ gymId }) {
+    return (await server.list('customers', { gymId, erasedAt: null })).length;
+  }
+
+  test('has their gym closed by the request', async (t) => {
+    const { gymId } = await deleteOwnerSlowly(t);
+    assert.equal((await server.read('gyms', gymId)).ownerId, null);
+  });
+
+  test('leaves the remaining customers to the job', async (t) => {
+    const closingGym = await deleteOwnerSlowly(t);
+    assert.equal(await countUnerasedCustomers(closingGym), 2);
+    await server.runJob('finishAccountDeletions');
+    assert.equal(await countUnerasedCustomers(closingGym), 0);
+  });
 });
 
 test('members keep their receipts when an owner leaves', async () => {
