@@ -6,6 +6,7 @@ import { WIZARD_STEPS } from '../domain/listings/wizardSteps.js';
 import { currencySchema } from '../domain/money.js';
 import { assertReason, ReasonError } from '../domain/ReasonError.js';
 import { describeIssue, gymInputSchema } from '../domain/schemas.js';
+import { scheduleCustomerRefresh } from '../memberships/updateMemberships.js';
 import { readDocument } from '../runtime/documents.js';
 import { readActivePlans, runGymTransaction, updateGym } from './gymDocuments.js';
 import { buildPhotoFields } from './photoFields.js';
@@ -50,7 +51,7 @@ function parseDraft(draft) {
   throw new ReasonError(reason, details);
 }
 
-/** Validates the working copy and copies it to the gym document, which ends up with `status`. */
+/** Validates the working copy and copies it to the gym document, which ends up with `status`. Returns the copy. */
 async function applyDraft(context, gym, status, transaction) {
   const draft = await readDocument(context.db.collection('gymDrafts').doc(gym.id), transaction);
   const listing = buildPublicListing(parseDraft(draft));
@@ -60,24 +61,41 @@ async function applyDraft(context, gym, status, transaction) {
     assertReason(missing.length === 0, missing[0], { missing });
   }
   updateGym(context, gym.id, { ...listing, status }, transaction);
+  return listing;
+}
+
+/** Passes hold a copy of the gym's name and time zone, and standings change at midnight in that zone. */
+async function syncCustomers(context, { name, timeZone }) {
+  if (name !== context.gym.name || timeZone !== context.gym.timeZone) await scheduleCustomerRefresh(context);
 }
 
 export const applyListing = {
   access: 'owner',
   schema: gymInputSchema,
-  handle: (context) =>
-    runGymTransaction(context, (transaction, gym) => applyDraft(context, gym, gym.status, transaction)),
+  async handle(context) {
+    const listing = await runGymTransaction(context, (transaction, gym) =>
+      applyDraft(context, gym, gym.status, transaction),
+    );
+    await syncCustomers(context, listing);
+  },
 };
+
+async function publishDraft(context, gym, transaction) {
+  assertReason(gym.status !== 'suspended', 'listing_suspended');
+  const listing = await applyDraft(context, gym, 'published', transaction);
+  transaction.update(context.db.collection('gymDrafts').doc(gym.id), { wizardStep: null });
+  return listing;
+}
 
 export const publishGym = {
   access: 'owner',
   schema: gymInputSchema,
-  handle: (context) =>
-    runGymTransaction(context, async (transaction, gym) => {
-      assertReason(gym.status !== 'suspended', 'listing_suspended');
-      await applyDraft(context, gym, 'published', transaction);
-      transaction.update(context.db.collection('gymDrafts').doc(gym.id), { wizardStep: null });
-    }),
+  async handle(context) {
+    const listing = await runGymTransaction(context, (transaction, gym) =>
+      publishDraft(context, gym, transaction),
+    );
+    await syncCustomers(context, listing);
+  },
 };
 
 export const unpublishGym = {

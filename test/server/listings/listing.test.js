@@ -4,6 +4,7 @@ import { doc, getDoc } from 'firebase/firestore';
 import { saveGymDraft } from '../../../src/services/backend/listings.js';
 import { DEFAULT_GYM } from '../../support/createFixtures.js';
 import { createTestServer } from '../../support/createTestServer.js';
+import { storeImportedCustomers } from '../../support/storeImportedCustomers.js';
 
 const PHONE = '+15125550143';
 const EMPTY_DRAFT = { plan: null, hasPhoto: false, isPublished: false };
@@ -80,6 +81,21 @@ describe('applyListing', () => {
     await gym.call('applyListing');
     assert.equal((await server.read('threads', thread.id)).gymName, 'Ironworks');
   });
+
+  for (const [field, copyField, value] of [
+    ['name', 'gymName', 'Ironworks'],
+    ['timeZone', 'timeZone', 'America/Denver'],
+  ]) {
+    test(`a new ${field} reaches running passes with the next membership job`, async () => {
+      const gym = await server.createGym({ hasPhoto: false, isPublished: false });
+      await storeImportedCustomers(server, gym, [{ startDate: '2027-03-01', endDate: '2027-03-31' }]);
+      await editDraft(gym, { [field]: value });
+      await gym.call('applyListing');
+      await server.runJob('updateMemberships');
+      const [membership] = await server.list('memberships', { gymId: gym.gymId });
+      assert.equal(membership[copyField], value);
+    });
+  }
 
   test('hiding the phone removes it from the public document', async () => {
     const gym = await server.createGym({ gym: { phone: PHONE, showPhone: true } });
