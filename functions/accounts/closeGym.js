@@ -1,6 +1,6 @@
 import { eraseCustomer } from '../customers/eraseCustomer.js';
 import { renameGymInThreads } from '../messaging/threadCopies.js';
-import { deletePhotosWhere } from '../photos/photoStore.js';
+import { deleteGymPhotos } from '../photos/photoStore.js';
 import { deleteDocumentsWhere, readDocuments } from '../runtime/documents.js';
 
 const COLLECTIONS_WITH_GYM_ID = ['reminderRules', 'imports', 'importChunks', 'claimCodes'];
@@ -35,7 +35,7 @@ export async function closeGym(context, gym) {
   await renameGymInThreads(context, { ...gym, ...listingChanges });
   for (const name of COLLECTIONS_WITH_GYM_ID) await deleteDocumentsWhere(context, name, 'gymId', gym.id);
   for (const name of COLLECTIONS_KEYED_BY_GYM) await db.collection(name).doc(gym.id).delete();
-  await deletePhotosWhere(context, 'gymId', '==', gym.id);
+  await deleteGymPhotos(context, gym.id);
   // Last, because a resumed clean-up finds the gym by ownerId.
   await reference.update({ ownerId: null });
 }

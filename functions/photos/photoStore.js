@@ -60,13 +60,23 @@ export function deletePhoto({ db }, photoId, writer) {
   for (const size of photoSizeSchema.options) writer.delete(getFileReference(db, photoId, size));
 }
 
+function deletePhotos(context, photos) {
+  const batch = context.db.batch();
+  for (const photo of photos) deletePhoto(context, photo.id, batch);
+  return batch.commit();
+}
+
 /** Deletes every photo that matches the query filter, such as `('uploaderId', '==', userId)`. */
 export function deletePhotosWhere(context, field, operator, value) {
-  return forEachPage(context.db.collection('photos').where(field, operator, value), (photos) => {
-    const batch = context.db.batch();
-    for (const photo of photos) deletePhoto(context, photo.id, batch);
-    return batch.commit();
-  });
+  const query = context.db.collection('photos').where(field, operator, value);
+  return forEachPage(query, (photos) => deletePhotos(context, photos));
+}
+
+/** Deletes the listing and customer photos of `gymId`. A chat photo has `readerIds` and stays with its message. */
+export function deleteGymPhotos(context, gymId) {
+  const query = context.db.collection('photos').where('gymId', '==', gymId);
+  const isGymPhoto = ({ readerIds }) => readerIds.length === 0;
+  return forEachPage(query, (photos) => deletePhotos(context, photos.filter(isGymPhoto)));
 }
 
 export function sweepPhotos(context) {

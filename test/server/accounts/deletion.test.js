@@ -206,6 +206,21 @@ test('members keep their receipts when an owner leaves', async () => {
   assert.equal(receipt.get('receiptNumber'), 1);
 });
 
+test("of a closed gym's photos, only those that members sent remain", async () => {
+  const closingGym = await server.createGym();
+  const { uid } = await server.createUser();
+  const message = { gymId: closingGym.gymId, memberId: uid, imageBase64 };
+  await server.call('sendMessage', { ...message, role: 'member' }, uid);
+  await closingGym.call('sendMessage', { ...message, role: 'owner' });
+  await closingGym.call('unpublishGym');
+  await closingGym.call('deleteAccount');
+  const photos = await server.list('photos', { gymId: closingGym.gymId });
+  assert.deepEqual(
+    photos.map(({ uploaderId }) => uploaderId),
+    [uid],
+  );
+});
+
 test("the data download holds the member's records, without pass tokens or the owner's notes", async () => {
   const { callAsMember } = await createActiveMember();
   const data = await callAsMember('exportMyData');
