@@ -33,13 +33,12 @@ function getRefundTransition({ now }, refund, status) {
 }
 
 async function commitRefundStatus(context, transaction, refund, status) {
-  const { id: refundId, gymId, transactionId } = refund;
+  const { id: refundId, gymId, transactionId, note } = refund;
   const { rule, changes } = getRefundTransition(context, refund, status);
   const gymContext = await createGymContext(context, gymId);
-  await commitPayment(gymContext, transaction, transactionId, (account, ruleContext) => {
-    const note = account.customer.erasedAt ? null : refund.note;
-    return rule(account, { transactionId, refundId, note }, ruleContext);
-  });
+  await commitPayment(gymContext, transaction, transactionId, (account, ruleContext) =>
+    rule(account, { transactionId, refundId, note }, ruleContext),
+  );
   transaction.update(getRefundReference(context, refundId), changes);
 }
 

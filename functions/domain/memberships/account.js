@@ -88,8 +88,10 @@ export function updateTransaction(account, transactionId, changes) {
 
 /** Appends a history entry. Only the owner can read it, so the owner's `note` is stored here and nowhere else. */
 export function addEvent(account, event, { now }) {
-  const { id: customerId, gymId, eventCount } = account.customer;
-  const { type, membershipId = null, transactionId = null, note = null, details = {} } = event;
+  const { id: customerId, gymId, eventCount, erasedAt } = account.customer;
+  const { type, membershipId = null, transactionId = null, details = {} } = event;
+  // A note may name the person, so an erased customer's history stores none.
+  const note = erasedAt ? null : (event.note ?? null);
   // Firestore breaks ties by document id, so a sequence number keeps simultaneous entries in order.
   const id = `${customerId}_${String(eventCount).padStart(6, '0')}`;
   const receiptNumber = transactionId && getTransaction(account, transactionId).receiptNumber;

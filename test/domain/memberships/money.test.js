@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '../../../functions/domain/calendar.js';
+import { updateCustomer } from '../../../functions/domain/memberships/account.js';
 import { cancelMembership } from '../../../functions/domain/memberships/cancellation.js';
 import { createImportedAccount } from '../../../functions/domain/memberships/importedAccount.js';
 import { takePayment, writeOffBalance } from '../../../functions/domain/memberships/payments.js';
@@ -131,4 +132,11 @@ test('a payment with a refund cannot be voided', () => {
   const { ledger, march } = createMarchLedger();
   ledger.applyRule(refundDeskPayment, { ...march, amountMinor: 100 });
   assert.throws(() => ledger.applyRule(voidPayment, march), { reason: 'void_after_refund' });
+});
+
+test("an erased customer's history stores no new note", () => {
+  const { ledger, march } = createMarchLedger();
+  ledger.applyRule(updateCustomer, { erasedAt: ledger.ruleContext.now });
+  ledger.applyRule(refundDeskPayment, { ...march, amountMinor: 100, note: 'Amara moved away' });
+  assert.equal(ledger.account.events.at(-1).note, null);
 });
