@@ -1,5 +1,5 @@
 // A virtualised list over a paged query result, with its loading, empty, error and offline states.
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, useFlashListContext } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { RADII, SPACING } from '../constants/theme';
@@ -15,6 +15,12 @@ const SCROLL_ANCHORING = { disabled: true };
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 const getItemId = (item) => item.id;
+
+// FlashList throws if a row's layout event arrives after the data has shrunk below its index, as in a search.
+function ListCell({ index, onLayout, ...viewProps }) {
+  const { getRef } = useFlashListContext();
+  return <View {...viewProps} onLayout={(event) => getRef()?.getLayout(index) && onLayout(event)} />;
+}
 
 /** `isGrouped` draws the rows as one card. `data` overrides `query.data`, for a filtered or sectioned list. */
 export default function PagedList({
@@ -52,6 +58,7 @@ export default function PagedList({
     <FlashList
       data={items}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       keyExtractor={getItemId}
       onEndReached={hasMore ? () => query.loadMore() : undefined}
       onEndReachedThreshold={0.5}
