@@ -14,7 +14,3 @@ export const endpoints = {
   setPushToken,
   detachPushToken,
 };
-
-export const routes = {};
-
-export const jobs = {};

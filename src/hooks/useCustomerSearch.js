@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { getQueryKey, matchesSearch } from '../../functions/domain/customers/search';
+import { getSearchKey, matchesSearch } from '../../functions/domain/customers/search';
 import { getCustomerSearchQuery } from '../services/backend/customers';
 import { useLiveList } from './useLiveQuery';
 import { useLoadMoreWhile } from './useLoadMoreWhile';
@@ -12,8 +12,8 @@ const DEBOUNCE_MS = 120;
 export function useCustomerSearch(text) {
   const gym = useOwnerGym();
   const [queriedText] = useDebounce(text, DEBOUNCE_MS);
-  const queryKey = getQueryKey(queriedText);
-  const list = useLiveList(queryKey && getCustomerSearchQuery(gym.id, queryKey));
+  const searchKey = getSearchKey(queriedText);
+  const list = useLiveList(searchKey && getCustomerSearchQuery(gym.id, searchKey));
 
   // While the next query loads, the previous candidates are narrowed locally, so the list does not flash.
   const [candidates, setCandidates] = useState(list.data);

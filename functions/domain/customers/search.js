@@ -1,5 +1,5 @@
 // Firestore has no text search, so each customer stores `searchKeys`, a short list per kind of key. A query
-// for getQueryKey(text) selects a small superset, and matchesSearch() makes the result exact.
+// for getSearchKey(text) selects a small superset, and matchesSearch() makes the result exact.
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { listPrefixes, normalizeSearchText } from '../searchText.js';
 import { getArchivedTagKey, getTagKey } from './tags.js';
@@ -118,7 +118,7 @@ export function convertSearchToDetails(text) {
 }
 
 /** Returns `{ kind, key }` to look up in `searchKeys[kind]`, or null if `text` has no letter or digit. */
-export function getQueryKey(text) {
+export function getSearchKey(text) {
   const { words, digits } = parseSearchText(text);
   if (words.length === 0) return null;
   if (digits) {

@@ -36,7 +36,7 @@ export function getLastModifiedCustomerQuery(gymId) {
   };
 }
 
-/** Takes a result of getQueryKey(). */
+/** Takes a result of getSearchKey(). */
 export function getCustomerSearchQuery(gymId, { kind, key }) {
   return {
     key: ['customerSearch', gymId, kind, key],

@@ -6,7 +6,7 @@ import {
   convertSearchToDetails,
   getDuplicateKeys,
   getSearchFields,
-  getQueryKey,
+  getSearchKey,
   matchesSearch,
 } from '../../../functions/domain/customers/search.js';
 
@@ -16,9 +16,9 @@ const PROPERTY_OPTIONS = { seed: 4, numRuns: 300 };
 function isFound(details, text) {
   const customer = { ...EMPTY_CUSTOMER_DETAILS, name: 'Zed', ...details };
   const { searchKeys } = getSearchFields(customer);
-  const queryKey = getQueryKey(text);
+  const searchKey = getSearchKey(text);
   return (
-    queryKey !== null && searchKeys[queryKey.kind].includes(queryKey.key) && matchesSearch(customer, text)
+    searchKey !== null && searchKeys[searchKey.kind].includes(searchKey.key) && matchesSearch(customer, text)
   );
 }
 

@@ -39,15 +39,8 @@ jest.mock('expo-linking', () => ({
 }));
 
 jest.mock('react-native-maps', () => {
-  const { Component } = require('react');
   const { View } = require('react-native');
-  class MapView extends Component {
-    animateToRegion() {}
-    render() {
-      return <View>{this.props.children}</View>;
-    }
-  }
-  return { __esModule: true, default: MapView, Marker: View, Circle: View, PROVIDER_GOOGLE: 'google' };
+  return { __esModule: true, default: View, Marker: View, Circle: View, PROVIDER_GOOGLE: 'google' };
 });
 
 // Without a measured size, FlashList renders no rows.

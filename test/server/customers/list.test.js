@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
-import { getDuplicateKeys, getQueryKey } from '../../../functions/domain/customers/search.js';
+import { getDuplicateKeys, getSearchKey } from '../../../functions/domain/customers/search.js';
 import {
   getCustomerEventsQuery,
   getCustomerListQuery,
@@ -18,7 +18,7 @@ const server = await createTestServer();
 describe('the customer list on 1 March', () => {
   let gym;
   let joseId;
-  const searchNames = (text) => gym.listNames(getCustomerSearchQuery(gym.gymId, getQueryKey(text)));
+  const searchNames = (text) => gym.listNames(getCustomerSearchQuery(gym.gymId, getSearchKey(text)));
 
   before(async () => {
     gym = await createCustomerGym(server);
