@@ -4,7 +4,9 @@ const MAX_WORD_COUNT = 24;
 const MAX_SPAN_WORD_COUNT = 6;
 
 // Japanese addresses have no separators: each part ends in a prefecture, city or ward suffix.
-const PART_SEPARATOR = /[,;()\n،、，]|(?<=東京都|北海道|[県府市区])(?=\p{Script=Han}{2})/u;
+const PART_SEPARATOR = /[,;\n،、，]|(?<=東京都|北海道|[県府市区])(?=\p{Script=Han}{2})/u;
+// A Japanese keyboard types the hyphen of a postcode as a long vowel mark, which counts as a letter.
+const LONG_VOWEL_AFTER_DIGIT = /(?<=\p{Nd})[ーｰ]/gu;
 
 // "Austin Street" and "Rue de Lyon" name streets, not towns.
 const STREET_SUFFIXES = new Set(
@@ -43,7 +45,7 @@ function listPartSpans(words, offset) {
 export function parseQuery(text) {
   const spans = [];
   let wordCount = 0;
-  for (const part of text.split(PART_SEPARATOR)) {
+  for (const part of text.replace(LONG_VOWEL_AFTER_DIGIT, '-').split(PART_SEPARATOR)) {
     const words = splitWords(part).slice(-MAX_WORD_COUNT);
     spans.push(...listPartSpans(words, wordCount));
     wordCount += words.length;
