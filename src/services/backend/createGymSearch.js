@@ -3,6 +3,8 @@ import { nearestFirst } from '../../../functions/domain/nearby.js';
 
 export const MAX_READS_PER_REQUEST = 500;
 
+class ReadLimitError extends Error {}
+
 export function buildGymRangeQuery(db, start, end) {
   return query(
     collection(db, 'gyms'),
@@ -23,6 +25,7 @@ export function createGymSearch(backend, { centre, radiusKm }) {
   const rangeRequests = new Map();
 
   return async function findGyms({ isMatch, matchCount, signal }) {
+    const gyms = [];
     let readCount = 0;
 
     async function fetchRange(start, end, cacheKey) {
@@ -39,18 +42,24 @@ export function createGymSearch(backend, { centre, radiusKm }) {
 
     function readRange(start, end) {
       const cacheKey = `${start}:${end}`;
-      if (!rangeRequests.has(cacheKey)) rangeRequests.set(cacheKey, fetchRange(start, end, cacheKey));
+      if (rangeRequests.has(cacheKey)) return rangeRequests.get(cacheKey);
+      // The limit pauses only a search whose page is short because of its filter.
+      if (readCount >= MAX_READS_PER_REQUEST && gyms.length >= matchCount) throw new ReadLimitError();
+      rangeRequests.set(cacheKey, fetchRange(start, end, cacheKey));
       return rangeRequests.get(cacheKey);
     }
 
-    const gyms = [];
     let missingCount = matchCount;
-    for await (const gym of nearestFirst({ centre, radiusKm, readRange })) {
-      gyms.push(gym);
-      if (isMatch(gym)) missingCount -= 1;
-      if (signal?.aborted) return { gyms, stopReason: 'aborted' };
-      if (missingCount === 0) return { gyms, stopReason: 'pageFull' };
-      if (readCount >= MAX_READS_PER_REQUEST) return { gyms, stopReason: 'readLimit' };
+    try {
+      for await (const gym of nearestFirst({ centre, radiusKm, readRange })) {
+        gyms.push(gym);
+        if (isMatch(gym)) missingCount -= 1;
+        if (signal?.aborted) return { gyms, stopReason: 'aborted' };
+        if (missingCount === 0) return { gyms, stopReason: 'pageFull' };
+      }
+    } catch (error) {
+      if (error instanceof ReadLimitError) return { gyms, stopReason: 'readLimit' };
+      throw error;
     }
     return { gyms, stopReason: 'exhausted' };
   };

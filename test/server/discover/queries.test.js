@@ -68,6 +68,12 @@ describe('createGymSearch', () => {
     assert.equal(gyms.length, berlinGyms.length);
   });
 
+  test('fills the page from a ring that exceeds the read limit', async () => {
+    const centre = offsetPosition(BERLIN, { northKm: 22 });
+    const { gyms } = await createGymSearch(guestBackend, { centre, radiusKm: 25 })(FIRST_PAGE);
+    assert.deepEqual(listIds(gyms), listIds(sortByDistance(berlinGyms, centre).slice(0, 20)));
+  });
+
   test('reads nothing again for another filter', async (t) => {
     const findGyms = createAustinSearch();
     await findGyms(FIRST_PAGE);
