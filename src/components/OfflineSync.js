@@ -1,39 +1,34 @@
-// Keeps a member's passes, threads and saved gyms stored for offline use, whichever screens they open.
+// Keeps the account's passes, receipts, threads and saved gyms stored for offline use, whichever screens they open.
 import { useEffect } from 'react';
+import { DAY_MS } from '../../functions/domain/calendar';
+import { isCharged } from '../../functions/domain/memberships/membershipState';
 import { useLiveList } from '../hooks/useLiveQuery';
 import { useMemberMemberships } from '../hooks/useMemberMemberships';
+import { useThreadSync } from '../hooks/useThreadSync';
 import { getGymQuery, getPublicPlansQuery, getSavedGymsQuery } from '../services/backend/discover';
-import { getMessagesQuery, getThreadQuery, getThreadsQuery } from '../services/backend/messaging';
+import { getMembershipReceiptsQuery } from '../services/backend/passes';
 import { useServices } from '../services/ServicesContext';
-import { getQueryKey, queryClient } from '../stores/queryCache';
+import { getQueryKey, prefetchUnlessObserved } from '../stores/queryCache';
 
-const PREFETCHED_THREAD_COUNT = 5;
+const PREFETCHED_MEMBERSHIP_COUNT = 3;
+const PREFETCHED_RECEIPT_COUNT = 10;
 const PREFETCHED_GYM_COUNT = 10;
 
-// A mounted screen's listener owns its cache entry, which may hold more than the first page.
-function prefetchUnlessObserved(options) {
-  const observerCount = queryClient.getQueryCache().find({ queryKey: options.queryKey })?.getObserversCount();
-  if (!observerCount) queryClient.prefetchQuery(options);
-}
-
-function useThreadSync(userId) {
+function useMembershipSync(userId) {
   const { backend } = useServices();
-  const { data: threads, isLive } = useLiveList(getThreadsQuery('member', userId));
+  const { data: memberships, isLive } = useMemberMemberships();
 
   useEffect(() => {
     if (!isLive) return;
-    for (const thread of threads.slice(0, PREFETCHED_THREAD_COUNT)) {
-      queryClient.setQueryData(getQueryKey(userId, getThreadQuery(thread)), thread);
-      const descriptor = getMessagesQuery(thread);
-      const queryKey = getQueryKey(userId, descriptor);
-      const storedSequence = queryClient.getQueryData(queryKey)?.items[0]?.sequence ?? 0;
-      if (storedSequence >= thread.messageCount) continue;
+    for (const { id } of memberships.filter(isCharged).slice(0, PREFETCHED_MEMBERSHIP_COUNT)) {
+      const receiptsQuery = getMembershipReceiptsQuery(userId, id);
       prefetchUnlessObserved({
-        queryKey,
-        queryFn: () => backend.fetchFirstPage(descriptor.build(backend.db), descriptor.pageSize),
+        queryKey: getQueryKey(userId, receiptsQuery),
+        queryFn: () => backend.fetchFirstPage(receiptsQuery.build(backend.db), PREFETCHED_RECEIPT_COUNT),
+        staleTime: DAY_MS,
       });
     }
-  }, [backend, userId, threads, isLive]);
+  }, [backend, userId, memberships, isLive]);
 }
 
 function useSavedGymSync(userId) {
@@ -61,8 +56,9 @@ function useSavedGymSync(userId) {
 }
 
 export default function OfflineSync({ userId }) {
-  useMemberMemberships();
-  useThreadSync(userId);
+  useMembershipSync(userId);
+  useThreadSync(userId, 'member');
+  useThreadSync(userId, 'owner');
   useSavedGymSync(userId);
   return null;
 }

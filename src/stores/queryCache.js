@@ -35,6 +35,12 @@ export function getQueryKey(userId, descriptor) {
   return [descriptor?.persist ? 'stored' : 'transient', userId, ...(descriptor?.key ?? [])];
 }
 
+/** A mounted screen's listener owns its cache entry, which may hold more than the first page. */
+export function prefetchUnlessObserved(options) {
+  const observerCount = queryClient.getQueryCache().find({ queryKey: options.queryKey })?.getObserversCount();
+  if (!observerCount) queryClient.prefetchQuery(options);
+}
+
 export async function restoreQueryCache() {
   // An unreadable copy is discarded by the library; the app then starts with an empty cache.
   await persistQueryClientRestore(persistOptions).catch(console.error);

@@ -1,12 +1,13 @@
 // Android cannot read an AsyncStorage entry over 2 MB, and a character takes up to 3 bytes.
 export const MAX_STORED_CHARACTERS = 600_000;
 
-// The key of getMemberMembershipsQuery(). However much is browsed later, the pass must open offline.
+// However much is browsed later, the pass and the lists that lead to other stored data must open offline.
 function getPriority({ queryKey }) {
-  return queryKey.includes('memberMemberships') ? 1 : 0;
+  if (queryKey.includes('memberMemberships')) return 2;
+  return queryKey.includes('savedGyms') || queryKey.includes('threads') ? 1 : 0;
 }
 
-/** Serializes a persisted query client: the memberships, then the newest queries that fit the budget. */
+/** Serializes a persisted query client: the queries that fit the budget, by priority and then newest first. */
 export function serializeWithinBudget(persistedClient) {
   const rankedQueries = [...persistedClient.clientState.queries].sort(
     (first, second) =>

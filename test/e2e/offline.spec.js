@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createThreadFixture } from '../support/createThreadFixture.js';
 import { restartOffline } from '../support/browser/restartOffline.js';
 import { DEFAULT_GYM } from '../support/createFixtures.js';
+import { createImageBase64 } from '../support/createImage.js';
 import { expect, test } from '../support/playwright.js';
 
 const AT_THE_GYM = {
@@ -12,11 +13,20 @@ const AT_THE_GYM = {
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
+const getChatPhoto = (page) => page.locator('img[src^="data:image/webp"]');
+
+async function countViewedPhotos(page) {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  const database = origins
+    .flatMap((origin) => origin.indexedDB)
+    .find(({ name }) => name === 'gymnook-viewed-photos');
+  return database.stores[0].records.length;
+}
 
 async function createMember(server) {
   const gym = await server.createGym();
   const thread = await createThreadFixture(server, gym);
-  await thread.sendAs('member', 'Do you have lockers?');
+  await thread.sendAs('member', 'Do you have lockers?', { imageBase64: await createImageBase64() });
   await thread.sendAs('owner', 'Yes, bring a padlock.');
   const { customerId } = await thread.callAs('owner', 'addThreadCustomer');
   const sale = { customerId, planId: gym.planId, qrToken: randomUUID(), method: 'cash' };
@@ -56,6 +66,7 @@ test('gyms, saved gyms, threads, memberships and the pass are readable after an 
     'savedAt',
     'publicPlans',
     membershipId,
+    'receiptNumber',
     'Do you have lockers?',
   ]) {
     await expect.poll(() => readStorage(page)).toContain(storedText);
@@ -67,8 +78,20 @@ test('gyms, saved gyms, threads, memberships and the pass are readable after an 
 
   await restartOffline(page, `/pass/${membershipId}`);
   await expect(page.getByRole('img', { name: /QR/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Receipts' }).click();
+  await expect(page.getByText('This payment')).toBeVisible();
   await restartOffline(page, `/gyms/${gymId}`);
   await expect(page.getByText(DEFAULT_GYM.description)).toBeVisible();
+
+  await test.step('a chat photo that was shown once is stored too', async () => {
+    await page.context().unrouteAll({ behavior: 'wait' });
+    await page.context().setOffline(false);
+    await page.goto(`/threads/${gymId}`);
+    await expect(getChatPhoto(page)).toBeVisible();
+    await expect.poll(() => countViewedPhotos(page)).toBe(1);
+    await restartOffline(page);
+    await expect(getChatPhoto(page)).toBeVisible();
+  });
 });
 
 test('signing out offline warns of unsent messages, clears the device and later detaches the token', async ({
@@ -85,6 +108,7 @@ test('signing out offline warns of unsent messages, clears the device and later 
   await page.getByRole('button', { name: 'Turn on' }).click();
   await expect.poll(readToken).toMatch(/^local:/);
   await page.getByText('Yes, bring a padlock.').click();
+  await expect(getChatPhoto(page)).toBeVisible();
   await page.getByRole('textbox', { name: 'Message' }).fill('Unsent text');
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
@@ -97,6 +121,7 @@ test('signing out offline warns of unsent messages, clears the device and later 
   await expect
     .poll(() => readStorage(page))
     .not.toMatch(new RegExp(`${member.uid}|Camila|padlock|Unsent text|${DEFAULT_GYM.lat}`));
+  await expect.poll(() => countViewedPhotos(page)).toBe(0);
 
   await page.context().setOffline(false);
   await expect.poll(readToken).toBeNull();

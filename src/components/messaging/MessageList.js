@@ -8,7 +8,7 @@ import { useMessageDates } from '../../hooks/useMessageDates';
 import { usePalette } from '../../hooks/useTheme';
 import { groupMessages } from '../../utils/groupMessages';
 import PhotoGallery from '../discover/PhotoGallery';
-import PrivatePhoto from '../photos/PrivatePhoto';
+import ChatPhoto from './ChatPhoto';
 import MessageActionSheet from './MessageActionSheet';
 import MessageBubble from './MessageBubble';
 
@@ -18,8 +18,8 @@ const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 
 const INITIAL_ROW_COUNT = 10;
 const MOUNTED_SCREEN_COUNT = 3;
 
-function renderFullPhoto({ id, thumbhash }, imageProps) {
-  return <PrivatePhoto photoId={id} size="full" thumbhash={thumbhash} {...imageProps} />;
+function renderFullPhoto(photo, imageProps) {
+  return <ChatPhoto photo={photo} isFullSize {...imageProps} />;
 }
 
 export default function MessageList({ query, messages, role, onReport }) {

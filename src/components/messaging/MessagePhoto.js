@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { RADII } from '../../constants/theme';
 import { useStyles } from '../../hooks/useTheme';
-import { readQueuedPhoto } from '../../services/device/queuedPhotos';
-import PrivatePhoto from '../photos/PrivatePhoto';
+import { queuedPhotos } from '../../services/device/chatPhotos';
+import ChatPhoto from './ChatPhoto';
 
 const PHOTO_WIDTH = 240;
 const MIN_HEIGHT = 120;
@@ -12,10 +12,10 @@ const MAX_HEIGHT = 320;
 
 export default function MessagePhoto({ message }) {
   const styles = useStyles(createStyles);
-  const { id: photoId, thumbhash, width, height } = message.photo;
+  const { id: photoId, width, height } = message.photo;
   const { data: queuedUri } = useQuery({
     queryKey: ['queuedPhoto', message.id],
-    queryFn: async () => `data:image/jpeg;base64,${await readQueuedPhoto(message.id)}`,
+    queryFn: async () => `data:image/jpeg;base64,${await queuedPhotos.read(message.id)}`,
     enabled: message.status !== 'sent',
     staleTime: Infinity,
     gcTime: 0,
@@ -27,7 +27,7 @@ export default function MessagePhoto({ message }) {
   if (queuedUri || !photoId) {
     return <Image source={queuedUri} cachePolicy="memory" accessibilityLabel="" style={style} />;
   }
-  return <PrivatePhoto photoId={photoId} thumbhash={thumbhash} style={style} />;
+  return <ChatPhoto photo={message.photo} style={style} />;
 }
 
 const createStyles = (palette) => ({

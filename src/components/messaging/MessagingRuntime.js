@@ -3,7 +3,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOutboxRunner } from '../../hooks/useOutboxRunner';
 import { usePushRegistration } from '../../hooks/usePushRegistration';
-import { clearQueuedPhotos } from '../../services/device/queuedPhotos';
+import { queuedPhotos, viewedPhotos } from '../../services/device/chatPhotos';
 import { useServices } from '../../services/ServicesContext';
 import { usePush } from '../../stores/push';
 import { useSession } from '../../stores/session';
@@ -18,7 +18,7 @@ function useSignOutCleanup() {
     () =>
       useSession.subscribe((state, previousState) => {
         if (!previousState.userId || state.userId === previousState.userId) return;
-        Promise.all([clearQueuedPhotos(), push.dismissAll()]).catch(console.error);
+        Promise.all([queuedPhotos.clear(), viewedPhotos.clear(), push.dismissAll()]).catch(console.error);
       }),
     [push],
   );

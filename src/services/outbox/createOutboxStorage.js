@@ -1,7 +1,7 @@
 // Stores each queued message under its own key, so two browser tabs cannot overwrite each other's queue.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAccountStorageKey } from '../device/accountStorage';
-import { deleteQueuedPhoto, readQueuedPhoto, saveQueuedPhoto } from '../device/queuedPhotos';
+import { queuedPhotos } from '../device/chatPhotos';
 
 export function createOutboxStorage(userId) {
   const keyPrefix = getAccountStorageKey(userId, 'outbox.');
@@ -12,13 +12,13 @@ export function createOutboxStorage(userId) {
       return pairs.map(([, json]) => JSON.parse(json));
     },
     async save(entry, imageBase64) {
-      if (entry.photo) await saveQueuedPhoto(entry.id, imageBase64);
+      if (entry.photo) await queuedPhotos.save(entry.id, imageBase64);
       await AsyncStorage.setItem(keyPrefix + entry.id, JSON.stringify(entry));
     },
-    readPhoto: (entry) => readQueuedPhoto(entry.id),
+    readPhoto: (entry) => queuedPhotos.read(entry.id),
     async remove(entry) {
       await AsyncStorage.removeItem(keyPrefix + entry.id);
-      if (entry.photo) await deleteQueuedPhoto(entry.id);
+      if (entry.photo) await queuedPhotos.remove(entry.id);
     },
   };
 }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getSavedGymsQuery } from '../../../src/services/backend/discover.js';
+import { getThreadsQuery } from '../../../src/services/backend/messaging.js';
 import { getMemberMembershipsQuery } from '../../../src/services/backend/passes.js';
 import { MAX_STORED_CHARACTERS, serializeWithinBudget } from '../../../src/stores/serializeWithinBudget.js';
 
@@ -15,7 +17,12 @@ test('the oldest query is dropped when the budget is exceeded', () => {
   assert.deepEqual(listKeptKeys([['first'], ['second'], ['third']]), [['third'], ['second']]);
 });
 
-test('newer queries never evict the memberships', () => {
-  const { key } = getMemberMembershipsQuery('member');
-  assert.deepEqual(listKeptKeys([key, ['second'], ['third']]), [key, ['third']]);
-});
+for (const [listName, { key }] of [
+  ['memberships', getMemberMembershipsQuery('member')],
+  ['saved gyms', getSavedGymsQuery('member')],
+  ['threads', getThreadsQuery('member', 'member')],
+]) {
+  test(`newer queries never evict the ${listName}`, () => {
+    assert.deepEqual(listKeptKeys([key, ['second'], ['third']]), [key, ['third']]);
+  });
+}

@@ -6,12 +6,15 @@ import {
   renameGymInThreads,
   renameMemberInThreads,
 } from '../../../functions/messaging/threadCopies.js';
+import { createBackend } from '../../../src/services/backend/createBackend.js';
 import {
+  fetchRecentMessages,
   getInboxQuery,
   getMessagesQuery,
   getThreadCustomerQuery,
   getThreadQuery,
   getThreadsQuery,
+  RECENT_MESSAGE_COUNT,
 } from '../../../src/services/backend/messaging.js';
 import { createImageBase64 } from '../../support/createImage.js';
 import { createTestServer } from '../../support/createTestServer.js';
@@ -186,4 +189,27 @@ test("a deleted member's thread takes no messages", async () => {
   await anonymizeUserInThreads(server.createContext(), thread.member.uid);
 
   await assert.rejects(thread.sendAs('owner', 'Hello?'), { reason: 'thread_member_deleted' });
+});
+
+test('fetchRecentMessages adds only the newer messages to the stored ones', async () => {
+  const { member, threadKey } = await startThread();
+  const backend = createBackend({ db: server.getClientDb(member.uid) });
+  const { items } = await fetchRecentMessages(backend, threadKey, [{ sequence: 1, text: 'Stored' }]);
+
+  assert.deepEqual(
+    items.map(({ text }) => text),
+    ['Welcome', 'Stored'],
+  );
+});
+
+test('fetchRecentMessages drops stored messages that would follow a gap', async () => {
+  const { member, threadKey, sendAs } = await startThread();
+  for (let index = 0; index < RECENT_MESSAGE_COUNT; index += 1) await sendAs('member', 'News');
+  const backend = createBackend({ db: server.getClientDb(member.uid) });
+  const { items } = await fetchRecentMessages(backend, threadKey, [{ sequence: 1, text: 'Stored' }]);
+
+  assert.deepEqual(
+    items.map(({ text }) => text),
+    Array(RECENT_MESSAGE_COUNT).fill('News'),
+  );
 });
