@@ -2,15 +2,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import CrashBoundary from '../components/CrashBoundary';
 import { ScreenFocusContext } from '../components/ScreenFocusContext';
+import { isTab } from '../constants/tabs';
+import { useGoBack } from '../hooks/useGoBack';
 import AccessGate from './AccessGate';
 import DeferredScreen from './DeferredScreen';
 
 export default function RouteScreen({ definition, ...screenProps }) {
   const isFocused = useIsFocused();
+  const goBack = useGoBack();
 
   return (
     <ScreenFocusContext value={isFocused}>
-      <CrashBoundary>
+      <CrashBoundary onBack={isTab(definition.name) ? undefined : goBack}>
         <AccessGate
           routeName={definition.name}
           access={definition.access}
