@@ -19,7 +19,8 @@ export function useFetch(descriptor) {
     queryFn: () => descriptor.fetch(backend).catch(throwConvertedError),
     enabled: Boolean(descriptor) && isOnline,
     staleTime: descriptor?.staleTime,
-    placeholderData: descriptor?.keepPrevious ? keepPreviousData : undefined,
+    // Offline, the previous key's result would stay on screen as if it were this key's.
+    placeholderData: descriptor?.keepPrevious && isOnline ? keepPreviousData : undefined,
   });
   const { error, isFetching, refetch } = query;
   const data = descriptor ? query.data : null;

@@ -44,6 +44,13 @@ test('check 3: with location denied, a postcode lists the gyms near it', async (
     await page.reload();
     await expect(getButton(page, 'Gyms near Austin 78701. Change place')).toBeVisible();
   });
+
+  await test.step('the search key selects the best match', async () => {
+    await getButton(page, 'Gyms near Austin 78701. Change place').click();
+    await page.getByLabel('City or postcode').fill('78704');
+    await page.getByLabel('City or postcode').press('Enter');
+    await expect(getButton(page, 'Gyms near Austin 78704. Change place')).toBeVisible();
+  });
 });
 
 test('check 4: without payouts, a plan shows "Buy at the gym" and no Buy button', async ({

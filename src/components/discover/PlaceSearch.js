@@ -1,6 +1,6 @@
-// Finds a city or postcode. It only lists matches, because a bare postcode exists in several countries.
+// Finds a city or postcode. The keyboard's search key selects the best match.
 import { getLocales } from 'expo-localization';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { useFetch } from '../../hooks/useFetch';
@@ -34,10 +34,22 @@ function PlaceList({ places, icon, onSelect }) {
   );
 }
 
-export function PlaceResults({ text, countryCode, maxCount, onSelect }) {
+/** Returns the best of `places`, unless it is a postcode outside `countryCode`, which the user must confirm. */
+function findDefaultPlace([place], countryCode) {
+  return place?.postcode && place.countryCode !== countryCode ? undefined : place;
+}
+
+export function PlaceResults({ text, countryCode, maxCount, isSubmitted = false, onSelect }) {
   const { t } = useTranslation();
   const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
   const query = useFetch(getPlaceSearchQuery(debouncedText, countryCode));
+  const hasCurrentResults = text === debouncedText && !query.isFetching && query.data !== null;
+  const submittedPlace = isSubmitted && hasCurrentResults && findDefaultPlace(query.data.places, countryCode);
+
+  const selectPlace = useEffectEvent(onSelect);
+  useEffect(() => {
+    if (submittedPlace) selectPlace(submittedPlace);
+  }, [submittedPlace]);
 
   return (
     <QueryState query={query} skeleton={<SkeletonList rowCount={3} />}>
@@ -65,14 +77,27 @@ export function PlaceResults({ text, countryCode, maxCount, onSelect }) {
 export default function PlaceSearch({ countryCode, recentPlaces = [], autoFocus, onSelect, children }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function changeText(newText) {
+    setText(newText);
+    setIsSubmitted(false);
+  }
 
   return (
     <>
-      <SearchField label={t('discover.places.field')} value={text} onChange={setText} autoFocus={autoFocus} />
+      <SearchField
+        label={t('discover.places.field')}
+        value={text}
+        onChange={changeText}
+        onSubmitEditing={() => setIsSubmitted(true)}
+        autoFocus={autoFocus}
+      />
       {text.trim() ? (
         <PlaceResults
           text={text.trim()}
           countryCode={countryCode ?? getDeviceCountryCode()}
+          isSubmitted={isSubmitted}
           onSelect={onSelect}
         />
       ) : (
