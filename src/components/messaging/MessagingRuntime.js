@@ -28,13 +28,16 @@ export default function MessagingRuntime() {
   const { push } = useServices();
   const linkTo = useLinkTo();
   const [notice, setNotice] = useState(null);
+  const isSignedIn = useSession((state) => state.userId !== null);
+  if (notice && !isSignedIn) setNotice(null);
   useOutboxRunner();
   usePushRegistration();
   useSignOutCleanup();
 
-  function openNotice({ path }) {
-    setNotice(null);
-    if (path) linkTo(path);
+  function openNotice(payload) {
+    // A reminder or outreach opens the pass, which does not show its text, so the notice stays in full.
+    setNotice(payload.path?.startsWith('/pass/') ? { ...payload, isExpanded: true } : null);
+    if (payload.path) linkTo(payload.path);
   }
 
   const handleOpen = useEffectEvent(openNotice);
@@ -49,7 +52,7 @@ export default function MessagingRuntime() {
   );
 
   useEffect(() => {
-    if (!notice) return undefined;
+    if (!notice || notice.isExpanded) return undefined;
     const timer = setTimeout(() => setNotice(null), NOTICE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [notice]);

@@ -1,4 +1,4 @@
-// A notification that arrived while the app is open, shown at the top edge.
+// A notification at the top edge: its first lines on arrival, or all of it with `notice.isExpanded`.
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, View } from 'react-native';
@@ -22,13 +22,18 @@ export default function PushNoticeCard({ notice, onOpen, onDismiss }) {
   return (
     <View style={[styles.anchor, { top: insets.top + SPACING.sm }]}>
       <Animated.View role="status" style={[styles.card, entryStyle]}>
-        <Touchable onPress={onOpen} style={styles.content}>
+        <Touchable onPress={notice.isExpanded ? onDismiss : onOpen} style={styles.content}>
           <Logo size={40} />
           <Column gap={0} isFlexible>
             <Text variant="label" isUserText numberOfLines={1}>
               {notice.title}
             </Text>
-            <Text variant="caption" tone="secondary" isUserText numberOfLines={2}>
+            <Text
+              variant="caption"
+              tone="secondary"
+              isUserText
+              numberOfLines={notice.isExpanded ? undefined : 2}
+            >
               {notice.body}
             </Text>
           </Column>
