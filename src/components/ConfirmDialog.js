@@ -7,6 +7,7 @@ import { useEntryAnimation } from '../hooks/useEntryAnimation';
 import { useStyles } from '../hooks/useTheme';
 import { answerConfirmation } from '../stores/feedback';
 import Button from './Button';
+import DoubleTapGuard from './DoubleTapGuard';
 import ModalWindow from './ModalWindow';
 import Text from './Text';
 
@@ -51,6 +52,7 @@ export default function ConfirmDialog({ title, message, confirmLabel, cancelLabe
             </View>
           </ScrollView>
         </Animated.View>
+        <DoubleTapGuard />
       </View>
     </ModalWindow>
   );

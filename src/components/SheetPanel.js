@@ -9,6 +9,7 @@ import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useIsWide } from '../hooks/useIsWide';
 import { useStyles } from '../hooks/useTheme';
 import Column from './Column';
+import DoubleTapGuard from './DoubleTapGuard';
 import IconButton from './IconButton';
 import { KeyboardAvoidingView } from './keyboardViews';
 import Row from './Row';
@@ -89,6 +90,7 @@ export default function SheetPanel({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
+        <DoubleTapGuard />
       </View>
     </KeyboardAvoidingView>
   );

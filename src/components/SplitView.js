@@ -12,13 +12,15 @@ export default function SplitView({ list, detail, placeholder }) {
   return (
     <View style={styles.container}>
       <View style={isWide ? styles.listPane : styles.pane}>{list}</View>
-      {isWide && <View style={styles.pane}>{detail || <EmptyState {...placeholder} />}</View>}
+      {isWide && <View style={styles.detailPane}>{detail || <EmptyState {...placeholder} />}</View>}
     </View>
   );
 }
 
 const createStyles = (palette) => ({
-  container: { flex: 1, flexDirection: 'row', backgroundColor: palette.page },
+  container: { flex: 1, flexDirection: 'row', overflow: 'hidden', backgroundColor: palette.page },
   listPane: { width: '35%', minWidth: 330, maxWidth: 470, borderEndWidth: 1, borderColor: palette.line },
+  // Behind an open sheet, this pane stays mounted in a window that has become too narrow for it.
+  detailPane: { flex: 1, minWidth: 320 },
   pane: { flex: 1 },
 });

@@ -16,6 +16,7 @@ export { default as DateField } from './DateField';
 export { default as DetailRow } from './DetailRow';
 export { default as DirectionView } from './DirectionView';
 export { default as Divider } from './Divider';
+export { default as DoubleTapGuard } from './DoubleTapGuard';
 export { default as EmptyState } from './EmptyState';
 export { default as FeedbackHost } from './FeedbackHost';
 export { default as Field } from './Field';

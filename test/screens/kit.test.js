@@ -1,5 +1,7 @@
 // The parts of the kit whose phone behaviour the browser tests cannot reach.
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { ActionSheet, DateField, Sheet, showToast, Text, TimeField } from '../../src/components';
@@ -16,6 +18,24 @@ const SERVICES = { clock: { now: () => Date.parse('2027-03-01T18:00Z') } };
 
 function renderField(field) {
   render(<ServicesContext value={SERVICES}>{field}</ServicesContext>);
+}
+
+/** Renders `element` as the second screen of a stack, and returns the navigation ref. */
+function renderInScreen(element) {
+  const Stack = createStackNavigator();
+  const navigationRef = createNavigationContainerRef();
+  render(
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={{ routes: [{ name: 'List' }, { name: 'Record' }] }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="List">{() => null}</Stack.Screen>
+        <Stack.Screen name="Record">{() => element}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  return navigationRef;
 }
 
 async function pressButton(name) {
@@ -37,7 +57,7 @@ describe('a sheet with unsaved input, after the system back action', () => {
 
   beforeEach(async () => {
     onClose.mockClear();
-    render(<Sheet title="Add a note" isDirty onClose={onClose} />);
+    renderInScreen(<Sheet title="Add a note" isDirty onClose={onClose} />);
     await screen.findByText('Add a note');
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
   });
@@ -51,6 +71,28 @@ describe('a sheet with unsaved input, after the system back action', () => {
   it('closes if the user discards', async () => {
     await pressButton('Discard');
     await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+});
+
+it('asks before leaving the screen of a sheet with unsaved input', async () => {
+  const navigationRef = renderInScreen(<Sheet title="Add a note" isDirty />);
+  await screen.findByText('Add a note');
+  act(() => navigationRef.goBack());
+  await pressButton('Keep editing');
+  expect(navigationRef.getCurrentRoute().name).toBe('Record');
+});
+
+describe('a sheet that has just opened', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('is covered until a double tap has passed', async () => {
+    render(<Sheet title="Refund payment" />);
+    await screen.findByTestId('double-tap-guard');
+    act(() => jest.advanceTimersByTime(250));
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+    act(() => jest.advanceTimersByTime(250));
+    expect(screen.queryByTestId('double-tap-guard')).toBeNull();
   });
 });
 

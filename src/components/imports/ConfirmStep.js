@@ -1,7 +1,18 @@
 // Step 3 of an import: what will be written, and what will not happen.
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, DetailRow, Divider, ListRow, RowGroup, Screen, SubmitButton, Text } from '..';
+import {
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  DoubleTapGuard,
+  ListRow,
+  RowGroup,
+  Screen,
+  SubmitButton,
+  Text,
+} from '..';
 import { MAX_FILE_NAME_LENGTH } from '../../../functions/domain/imports/limits';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
@@ -41,12 +52,15 @@ export default function ConfirmStep({ fileName, draft, onBack, onStarted }) {
   }
 
   const footer = (
-    <SubmitButton
-      action={startImport}
-      label={t('imports.confirm.submit', customerCount)}
-      isDisabled={!isOnline}
-      onPress={submitImport}
-    />
+    <>
+      <SubmitButton
+        action={startImport}
+        label={t('imports.confirm.submit', customerCount)}
+        isDisabled={!isOnline}
+        onPress={submitImport}
+      />
+      <DoubleTapGuard />
+    </>
   );
 
   return (

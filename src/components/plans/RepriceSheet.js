@@ -67,7 +67,8 @@ export default function RepriceSheet({ currency, plans, onChanged, onClose }) {
     <Sheet
       title={t('plans.currency.title', { currency })}
       subtitle={plans.length > 0 ? t('errors.new_prices_required') : t('plans.currency.noPlans')}
-      isDirty={formState.isDirty}
+      // A successful change leaves the screen from inside its submit handler.
+      isDirty={formState.isDirty && !formState.isSubmitting}
       onClose={onClose}
       footer={footer}
     >
