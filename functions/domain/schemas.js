@@ -14,7 +14,14 @@ export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'invalid
 
 export const languageSchema = z.enum(LANGUAGE_CODES);
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email('invalid_email'));
+// An address copied from a contact card can carry invisible direction marks.
+export const emailSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\p{Cf}/gu, ''))
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('invalid_email'));
 
 /** The base of every owner endpoint's input. */
 export const gymInputSchema = z.object({ gymId: idSchema });

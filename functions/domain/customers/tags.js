@@ -4,6 +4,8 @@ export const MAX_TAG_LENGTH = 30;
 export const MAX_TAGS_PER_CUSTOMER = 20;
 export const MAX_TAGS_PER_GYM = 100;
 export const MAX_TAGGED_CUSTOMERS = 100;
+// Google Contacts separates its labels with ":::".
+export const TAG_SEPARATOR = /:::|[,;|،]/;
 
 export const tagSchema = z
   .string()

@@ -2,7 +2,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, IconButton, Sheet, showToast, SubmitButton, TextField } from '..';
-import { changeTags, findTag, MAX_TAG_LENGTH, tagSchema } from '../../../functions/domain/customers/tags';
+import {
+  changeTags,
+  findTag,
+  MAX_TAG_LENGTH,
+  TAG_SEPARATOR,
+  tagSchema,
+} from '../../../functions/domain/customers/tags';
 import { useAction } from '../../hooks/useAction';
 import { useFetch } from '../../hooks/useFetch';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
@@ -22,18 +28,25 @@ export default function TagSheet({ customers, onSaved, onClose }) {
     addedTags: [...customers.flatMap((customer) => customer.tags), ...choices.keys()],
   });
 
-  function getChoicesWithTypedTag() {
-    const typedTag = tagSchema.safeParse(tagText).data;
-    return typedTag ? new Map(choices).set(findTag(tags, typedTag) ?? typedTag, true) : choices;
+  function getChoicesWithTags(texts) {
+    const typedTags = texts.map((text) => tagSchema.safeParse(text).data).filter(Boolean);
+    return new Map([...choices, ...typedTags.map((tag) => [findTag(tags, tag) ?? tag, true])]);
   }
 
   function addTypedTag() {
-    setChoices(getChoicesWithTypedTag());
+    setChoices(getChoicesWithTags([tagText]));
     setTagText('');
   }
 
+  // A separator, such as a comma, completes the tag before it.
+  function changeTagText(text) {
+    const parts = text.split(TAG_SEPARATOR);
+    setChoices(getChoicesWithTags(parts.slice(0, -1)));
+    setTagText(parts.at(-1).trimStart());
+  }
+
   async function saveTags() {
-    const finalChoices = getChoicesWithTypedTag();
+    const finalChoices = getChoicesWithTags([tagText]);
     const touchedTags = [...finalChoices.keys()];
     const { ok } = await action.run({
       gymId: gym.id,
@@ -81,7 +94,7 @@ export default function TagSheet({ customers, onSaved, onClose }) {
         label={t('customers.tags.new')}
         placeholder={t('customers.tags.example')}
         value={tagText}
-        onChange={setTagText}
+        onChange={changeTagText}
         maxLength={MAX_TAG_LENGTH}
         enterKeyHint="done"
         onSubmitEditing={addTypedTag}

@@ -4,6 +4,7 @@ import {
   getTagKey,
   MAX_TAG_LENGTH,
   MAX_TAGS_PER_CUSTOMER,
+  TAG_SEPARATOR,
 } from '../../../functions/domain/customers/tags.js';
 import { assertReason } from '../../../functions/domain/ReasonError.js';
 import { normalizeSearchText } from '../../../functions/domain/searchText.js';
@@ -19,7 +20,6 @@ const SETTLED_WORDS = createWordSet('nil, paid, paid in full, cleared, no dues, 
 // What a wrong encoding leaves behind: replacement and control characters, and "Ã©" for "é".
 const GARBLED_TEXT = /[\ufffd\p{Cc}]|Ã[\u00a1-\u00bf]/u;
 const FORMULA_ERROR = /^#[A-Z/0]+[!?]$/;
-const TAG_SEPARATOR = /:::|[,;|،]/;
 // Google Contacts marks its built-in groups, such as "* myContacts".
 const SYSTEM_TAG_PREFIX = '* ';
 

@@ -26,6 +26,10 @@ describe('buildEdit', () => {
     assert.deepEqual(submitForm({ phone: '202.555.0143' }).changes, {});
   });
 
+  it('removes the direction marks around a pasted email address', () => {
+    assert.equal(submitForm({ email: '\u202aamara@example.com\u202c' }).changes.email, 'amara@example.com');
+  });
+
   it('holds the new and previous value of each changed field', () => {
     assert.deepEqual(submitForm({ phone: ' ', email: ' Amara@Example.com ' }), {
       changes: { phone: null, email: 'amara@example.com' },
