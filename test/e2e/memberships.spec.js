@@ -40,10 +40,11 @@ test('an owner freezes in 3 taps, and sees the new end date first', async ({ ser
 
   await getButton(page, 'Freeze').click();
   await getButton(page, '2 weeks').click();
+  await page.getByLabel('First frozen day').fill('2027-03-20');
   await expect(page.getByText('Ends 14 Apr instead of 31 Mar.')).toBeVisible();
   await getButton(page, 'Freeze membership').click();
 
-  await expect(page.getByRole('group', { name: 'Monthly' })).toContainText('Frozen 1 Mar – 14 Mar');
+  await expect(page.getByRole('group', { name: 'Monthly' })).toContainText('Frozen 20 Mar – 2 Apr');
 });
 
 test('a sheet keeps its input when a tablet rotates to the narrow layout', async ({ server, openApp }) => {
@@ -71,8 +72,8 @@ test('an owner sells at a discount, takes part now and the rest later', async ({
   await page.getByRole('button', { name: /^Starts/ }).click();
   await page.getByLabel('Start date').fill('2027-06-01');
   await getButton(page, 'Add a discount').click();
-  await page.getByRole('radio', { name: 'Percentage' }).click();
-  await page.getByRole('textbox', { name: 'Discount' }).fill('10');
+  await page.getByRole('textbox', { name: 'Discount' }).fill('10%');
+  await expect(page.getByRole('radio', { name: 'Percentage' })).toBeChecked();
   await expect(page.getByText('$44.10 in all, valid until 30 Jun')).toBeVisible();
   await page.getByLabel('Paid now').fill('20');
   await expect(page.getByText('$24.10 will be left to pay.')).toBeVisible();

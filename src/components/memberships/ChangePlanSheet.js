@@ -71,7 +71,7 @@ export default function ChangePlanSheet({ customer, membership, onChangeAtEnd, o
       onClose={onClose}
     >
       <QueryState query={accountQuery}>
-        <SaleFields saleForm={saleForm} isStartFixed onClose={onClose} />
+        <SaleFields saleForm={saleForm} isStartFixed />
       </QueryState>
     </Sheet>
   );

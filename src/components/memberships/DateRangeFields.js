@@ -3,13 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { DateField, FormField, Row } from '..';
 
-export default function DateRangeFields({ control, startLabel, endLabel }) {
+export default function DateRangeFields({ control, startLabel, endLabel, startProps }) {
   const startDate = useWatch({ control, name: 'startDate' });
   const fieldProps = { control, as: DateField, style: styles.field };
 
   return (
     <Row gap="gap" align="flex-start" isWrapping>
-      <FormField {...fieldProps} name="startDate" label={startLabel} />
+      <FormField {...fieldProps} name="startDate" label={startLabel} {...startProps} />
       <FormField {...fieldProps} name="endDate" label={endLabel} minDate={startDate} />
     </Row>
   );

@@ -30,6 +30,14 @@ export default function FreezeSheet({ membership, onClose }) {
   };
   const operation = useOperationForm('freezeMembership', defaultValues);
   const { form, values } = operation;
+  const selectedDuration = DURATIONS.find(
+    (duration) => endDateFor(values.startDate, duration) === values.endDate,
+  );
+
+  function changeStartDate(date) {
+    form.setValue('startDate', date);
+    if (selectedDuration) form.setValue('endDate', endDateFor(date, selectedDuration));
+  }
 
   return (
     <OperationSheet
@@ -49,7 +57,7 @@ export default function FreezeSheet({ membership, onClose }) {
             <Chip
               key={endDate}
               label={formatDuration(duration)}
-              isSelected={endDate === values.endDate}
+              isSelected={duration === selectedDuration}
               onPress={selectDuration}
             />
           );
@@ -59,6 +67,7 @@ export default function FreezeSheet({ membership, onClose }) {
         control={form.control}
         startLabel={t('memberships.freeze.firstDay')}
         endLabel={t('memberships.freeze.lastDay')}
+        startProps={{ onChange: changeStartDate }}
       />
       <NoteField control={form.control} />
     </OperationSheet>

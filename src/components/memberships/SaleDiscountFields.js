@@ -1,4 +1,5 @@
 // A sale's discount, as an amount or a percentage.
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Column, FormField, Notice, SegmentedControl } from '..';
 import { SPACING } from '../../constants/theme';
@@ -8,6 +9,7 @@ import { usePalette } from '../../hooks/useTheme';
 import MoneyField from '../plans/MoneyField';
 
 const DISCOUNT_TYPES = ['amount', 'percent'];
+const PERCENT_SIGN = /[%٪]/;
 
 export default function SaleDiscountFields({ saleForm }) {
   const { t } = useTranslation();
@@ -15,8 +17,14 @@ export default function SaleDiscountFields({ saleForm }) {
   const { currency } = useOwnerGym();
   const { formatExactAmount } = useMembershipText();
   const { form, choices, quote, updateChoices } = saleForm;
+  const { field } = useController({ control: form.control, name: 'discountValue' });
   const inputProps =
     choices.discountType === 'percent' ? { suffix: '%', inputMode: 'decimal' } : { as: MoneyField, currency };
+
+  function changeDiscount(text) {
+    if (PERCENT_SIGN.test(text)) updateChoices({ discountType: 'percent' });
+    field.onChange(text.replace(PERCENT_SIGN, ''));
+  }
 
   return (
     <Column gap="sm" style={{ paddingBottom: SPACING.sm }}>
@@ -35,6 +43,7 @@ export default function SaleDiscountFields({ saleForm }) {
         name="discountValue"
         label={t('memberships.sale.discount')}
         autoFocus
+        onChange={changeDiscount}
         {...inputProps}
       />
       {quote.discountMinor > quote.priceMinor && (

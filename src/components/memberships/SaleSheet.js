@@ -74,8 +74,8 @@ export default function SaleSheet({
           onPress={() => onSkipSale(form.getValues('customer'))}
         />
       )}
-      {customer?.lastPlanId && <ArchivedPlanNotice lastPlanId={customer.lastPlanId} />}
-      <SaleFields saleForm={saleForm} onClose={onClose} />
+      {customer?.lastPlanId && <ArchivedPlanNotice customer={customer} />}
+      <SaleFields saleForm={saleForm} />
     </Sheet>
   );
 }

@@ -6,6 +6,10 @@ export function getGymDraftQuery(gymId) {
   return { key: ['gymDraft', gymId], build: (db) => doc(db, 'gymDrafts', gymId), persist: true };
 }
 
+export function getPlanQuery(planId) {
+  return { key: ['plan', planId], build: (db) => doc(db, 'plans', planId) };
+}
+
 /** `status` is 'active' or 'archived'. One page holds every active plan. */
 export function getOwnerPlansQuery(gymId, status) {
   return {
