@@ -3,7 +3,7 @@ import { amountMinorSchema } from '../money.js';
 import { createOptionalTextSchema } from './optionalText.js';
 
 export const DURATION_UNITS = ['day', 'week', 'month', 'year'];
-const MAX_DURATION_COUNT = 36;
+export const MAX_DURATION_COUNT = 36;
 export const MAX_VISIT_LIMIT = 999;
 export const MAX_ACTIVE_PLANS = 50;
 export const MAX_PLAN_NAME_LENGTH = 60;
