@@ -7,6 +7,7 @@ import { Modal, Platform } from 'react-native';
 import { ActionSheet, DateField, Sheet, showToast, Text, TimeField } from '../../src/components';
 import '../../src/i18n';
 import { ServicesContext } from '../../src/services/ServicesContext';
+import { useSession } from '../../src/stores/session';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -75,6 +76,7 @@ describe('a sheet with unsaved input, after the system back action', () => {
 });
 
 it('asks before leaving the screen of a sheet with unsaved input', async () => {
+  useSession.setState({ userId: 'owner' });
   const navigationRef = renderInScreen(<Sheet title="Add a note" isDirty />);
   await screen.findByText('Add a note');
   act(() => navigationRef.goBack());
