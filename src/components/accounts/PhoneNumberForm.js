@@ -1,8 +1,8 @@
 // Asks for a country and a number as people type it, and submits the number in E.164.
-import { getLocales } from 'expo-localization';
 import { getCountryCallingCode } from 'libphonenumber-js/min';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getDeviceCountryCode } from '../../services/device/getDeviceCountryCode';
 import { Column, SelectField, SubmitButton, TextField } from '..';
 import { parsePhone } from '../../../functions/domain/phone';
 import { useCapabilities } from '../../hooks/useCapabilities';
@@ -17,7 +17,7 @@ function listPhoneCountryOptions(countryCodes, language) {
 export default function PhoneNumberForm({ action, onSubmit }) {
   const { t, i18n } = useTranslation();
   const { phoneCountries } = useCapabilities();
-  const [chosenCountry, setChosenCountry] = useState(() => getLocales()[0].regionCode);
+  const [chosenCountry, setChosenCountry] = useState(getDeviceCountryCode);
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
   const countryCode = phoneCountries.includes(chosenCountry) ? chosenCountry : phoneCountries[0];

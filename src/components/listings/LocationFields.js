@@ -10,7 +10,7 @@ import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { usePinPlacement } from '../../hooks/usePinPlacement';
 import { getCurrencyChangeQuery } from '../../services/backend/listings';
 import { getCountryCurrency } from '../../utils/regionOptions';
-import { PlaceResults } from '../discover/PlaceSearch';
+import PlaceResults from '../discover/PlaceResults';
 import PlaceSearchSheet from '../discover/PlaceSearchSheet';
 import GymMap from '../map/GymMap';
 import RegionFields from './RegionFields';

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { WIZARD_STEPS } from '../../../functions/domain/listings/wizardSteps';
 import { QueryState, Screen } from '../../components';
 import CreateGymPrompt from '../../components/accounts/CreateGymPrompt';
-import { getDeviceCountryCode } from '../../components/discover/PlaceSearch';
 import WizardStep from '../../components/listings/WizardStep';
 import { useAction } from '../../hooks/useAction';
 import { useEditableGymDraft } from '../../hooks/useGymDraft';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { saveListing } from '../../services/backend/listings';
+import { getDeviceCountryCode } from '../../services/device/getDeviceCountryCode';
 import { useSession } from '../../stores/session';
 import { getCountryCurrency } from '../../utils/regionOptions';
 
