@@ -26,7 +26,7 @@ const MIN_EMBEDDED_MAGNITUDE = 5.3;
 // From about 20,000 inhabitants, a town outranks the cities of its country that have its name as an alternate.
 const MIN_NAMESAKE_MAGNITUDE = 4.3;
 
-export function compareScores(first, second) {
+function compareScores(first, second) {
   return second.score - first.score;
 }
 

@@ -12,6 +12,7 @@ import { addEvent, updateCustomer } from '../domain/memberships/account.js';
 import { assertReason } from '../domain/ReasonError.js';
 import { gymInputSchema } from '../domain/schemas.js';
 import { commitCustomer } from '../memberships/commitCustomer.js';
+import { createGymContext } from '../runtime/createGymContext.js';
 import { readDocument } from '../runtime/documents.js';
 
 function commitDecision(context, transaction, customerId, marketingConsent) {
@@ -94,7 +95,7 @@ export const getGymConsent = {
 /** Records the caller's decision for `gymId`. Returns false if another holder's opt-out prevents consent. */
 export async function setMemberConsent(callerContext, gymId, marketingConsent) {
   const { db, caller } = callerContext;
-  const context = { ...callerContext, gym: await readDocument(db.collection('gyms').doc(gymId)) };
+  const context = await createGymContext(callerContext, gymId);
   const holderId = getMarketingOptOutId(context, gymId, caller.uid);
   return db.runTransaction(async (transaction) => {
     const customer = await readLinkedCustomer(context, { gymId, userId: caller.uid }, transaction);

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { getButton } from '../support/browser/locators.js';
 import { expect, test } from '../support/playwright.js';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 /** Creates a gym whose customer has a monthly membership for 1–31 March. */
 async function createMarchCustomer(server, { gymOptions, name = 'Amara Okafor', ...saleFields } = {}) {

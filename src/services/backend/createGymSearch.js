@@ -1,7 +1,7 @@
 import { collection, query, where } from 'firebase/firestore';
 import { nearestFirst } from '../../../functions/domain/nearby.js';
 
-export const MAX_READS_PER_REQUEST = 500;
+const MAX_READS_PER_REQUEST = 500;
 
 class ReadLimitError extends Error {}
 
