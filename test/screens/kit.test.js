@@ -30,7 +30,7 @@ function renderInScreen(element) {
       ref={navigationRef}
       initialState={{ routes: [{ name: 'List' }, { name: 'Record' }] }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
         <Stack.Screen name="List">{() => null}</Stack.Screen>
         <Stack.Screen name="Record">{() => element}</Stack.Screen>
       </Stack.Navigator>
