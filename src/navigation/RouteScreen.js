@@ -1,5 +1,6 @@
 // Renders one entry of the route table: checks its access, loads its code and contains its crashes.
 import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import CrashBoundary from '../components/CrashBoundary';
 import { ScreenFocusContext } from '../components/ScreenFocusContext';
 import { isTab } from '../constants/tabs';
@@ -13,19 +14,24 @@ export default function RouteScreen({ definition, ...screenProps }) {
 
   return (
     <ScreenFocusContext value={isFocused}>
-      <CrashBoundary onBack={isTab(definition.name) ? undefined : goBack}>
-        <AccessGate
-          routeName={definition.name}
-          access={definition.access}
-          readsOwnerGym={definition.readsOwnerGym}
-        >
-          {definition.component ? (
-            <definition.component {...screenProps} />
-          ) : (
-            <DeferredScreen name={definition.name} {...screenProps} />
-          )}
-        </AccessGate>
-      </CrashBoundary>
+      {/* An inactive tab stays mounted, and a browser's Tab key would reach its controls. */}
+      <View inert={!isFocused} style={styles.fill}>
+        <CrashBoundary onBack={isTab(definition.name) ? undefined : goBack}>
+          <AccessGate
+            routeName={definition.name}
+            access={definition.access}
+            readsOwnerGym={definition.readsOwnerGym}
+          >
+            {definition.component ? (
+              <definition.component {...screenProps} />
+            ) : (
+              <DeferredScreen name={definition.name} {...screenProps} />
+            )}
+          </AccessGate>
+        </CrashBoundary>
+      </View>
     </ScreenFocusContext>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
