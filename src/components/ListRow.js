@@ -1,9 +1,11 @@
-// A row of a list or menu. `trailing` is static content; `control` is a button of its own beside the row.
-import { View } from 'react-native';
+// A row of a list or menu. `value` and `badge` share the title's line and leave the hint its full width;
+// `trailing` is static content beside both lines; `control` is a button of its own beside the row.
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
-import { useStyles } from '../hooks/useTheme';
 import Icon from './Icon';
 import IconTile from './IconTile';
+import Row from './Row';
+import SelectionMark from './SelectionMark';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -14,43 +16,46 @@ export default function ListRow({
   tone = 'accent',
   leading,
   value,
+  badge,
   trailing,
   control,
   onPress,
-  hasChevron = Boolean(onPress) && !trailing && !control && !value,
+  hasChevron = Boolean(onPress) && !trailing && !control && !value && !badge,
   isSelected,
   isUserText = false,
   maxLines,
   style,
   ...touchableProps
 }) {
-  const styles = useStyles(createStyles);
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" isUserText={isUserText} numberOfLines={maxLines}>
-          {title}
-        </Text>
+        <Row justify="space-between" align="flex-start">
+          <Text variant="bodyStrong" isUserText={isUserText} numberOfLines={maxLines}>
+            {title}
+          </Text>
+          {Boolean(value) && (
+            <Text variant="bodyStrong" align="end" style={styles.titleEnd}>
+              {value}
+            </Text>
+          )}
+          {badge && <View style={styles.titleEnd}>{badge}</View>}
+        </Row>
         {Boolean(hint) && (
           <Text variant="caption" tone="secondary" numberOfLines={maxLines}>
             {hint}
           </Text>
         )}
       </View>
-      {Boolean(value) && (
-        <Text variant="bodyStrong" align="end" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} tone="faint" />}
     </>
   );
 
   return (
-    <View style={[styles.row, isSelected && styles.selected, style]}>
-      {isSelected && <View style={styles.selectionBar} />}
+    <View style={[styles.row, style]}>
+      {isSelected && <SelectionMark />}
       {onPress ? (
         <Touchable onPress={onPress} isSelected={isSelected} style={styles.content} {...touchableProps}>
           {content}
@@ -63,17 +68,8 @@ export default function ListRow({
   );
 }
 
-const createStyles = (palette) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  selected: { backgroundColor: palette.surface },
-  selectionBar: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    start: 0,
-    width: 3,
-    backgroundColor: palette.accent,
-  },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -84,6 +80,6 @@ const createStyles = (palette) => ({
     paddingHorizontal: SPACING.md,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  titleEnd: { flexShrink: 0, maxWidth: '55%' },
   control: { paddingEnd: SPACING.md },
 });

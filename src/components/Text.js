@@ -11,6 +11,8 @@ const TEXT_ALIGNMENTS = Platform.select({
   default: { start: 'left', center: 'center', end: 'right', auto: 'auto' },
 });
 const LARGE_FONT_SIZE = 24;
+// Without `minWidth`, a browser would not shrink text below its longest word, as a phone does.
+const SHRINK_STYLE = { flexShrink: 1, minWidth: 0 };
 
 /** `isUserText` takes the writing direction from the content; `align="auto"` also aligns by it. */
 export default function Text({
@@ -29,14 +31,14 @@ export default function Text({
   const hasOwnDirection = isUserText || (direction === 'rtl' && isLeftToRightText(textProps.children));
   const fontStyle = useTextStyle(variant, weight);
   useScriptFonts(textProps.children);
-  const textStyle = { color: getToneColor(palette, tone), textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1 };
+  const textStyle = { color: getToneColor(palette, tone), textAlign: TEXT_ALIGNMENTS[align] };
 
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
       dir={hasOwnDirection ? undefined : direction}
       maxFontSizeMultiplier={fontStyle.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
-      style={[fontStyle, textStyle, !hasOwnDirection && { writingDirection: direction }, style]}
+      style={[SHRINK_STYLE, fontStyle, textStyle, !hasOwnDirection && { writingDirection: direction }, style]}
       {...textProps}
     />
   );

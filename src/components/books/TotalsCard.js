@@ -1,13 +1,13 @@
 // Takings today, this month and in all, net of refunds. Each one sets the date filter.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isQueryLoaded } from '../../utils/getQueryStatus';
-import { Card, Column, Row, Text, Touchable } from '..';
+import { Card, Divider, Row, Text, Touchable } from '..';
 import { getMonth } from '../../../functions/domain/memberships/totals';
 import { useFormat } from '../../hooks/useFormat';
 import { useLiveDocument } from '../../hooks/useLiveQuery';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
 import { getTotalsQuery } from '../../services/backend/books';
+import { isQueryLoaded } from '../../utils/getQueryStatus';
 
 export default function TotalsCard({ today, allTimeQuery, onSelectPreset }) {
   const { t } = useTranslation();
@@ -19,11 +19,11 @@ export default function TotalsCard({ today, allTimeQuery, onSelectPreset }) {
   function renderTotal(preset, query, textProps) {
     const amountMinor = query.data?.netMinor ?? 0;
     return (
-      <Touchable onPress={() => onSelectPreset(preset)}>
+      <Touchable onPress={() => onSelectPreset(preset)} style={styles.total}>
         <Text weight="bold" {...textProps}>
           {isQueryLoaded(query) ? formatMoney(amountMinor, gym.currency, { trimZeros: true }) : '–'}
         </Text>
-        <Text variant="caption" tone="secondary" align={textProps.align}>
+        <Text variant="caption" tone="secondary">
           {t(`books.ranges.${preset}`)}
         </Text>
       </Touchable>
@@ -31,16 +31,15 @@ export default function TotalsCard({ today, allTimeQuery, onSelectPreset }) {
   }
 
   return (
-    <Card>
-      <Row justify="space-between" isWrapping>
-        {renderTotal('today', todayQuery, { variant: 'headline', tone: 'accent' })}
-        <Column gap="sm" style={styles.periods}>
-          {renderTotal('thisMonth', monthQuery, { variant: 'heading', align: 'end' })}
-          {renderTotal('allTime', allTimeQuery, { variant: 'heading', align: 'end' })}
-        </Column>
+    <Card gap="sm">
+      {renderTotal('today', todayQuery, { variant: 'headline', tone: 'accent' })}
+      <Divider />
+      <Row gap="md" isWrapping>
+        {renderTotal('thisMonth', monthQuery, { variant: 'heading' })}
+        {renderTotal('allTime', allTimeQuery, { variant: 'heading' })}
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ periods: { marginStart: 'auto' } });
+const styles = StyleSheet.create({ total: { minWidth: '45%' } });

@@ -45,7 +45,7 @@ export default function CustomerEventRow({ event }) {
         tone="info"
         title={event.note}
         isUserText
-        hint={joinDetails([t('customers.note.label'), formatEventTime()])}
+        hint={joinDetails([formatEventTime(), t('customers.note.label')])}
         control={
           <IconButton
             variant="plain"
@@ -59,7 +59,7 @@ export default function CustomerEventRow({ event }) {
   }
 
   const { icon, tone, title, detail, amount } = describeEvent(event);
-  const line = joinDetails([detail, formatEventTime()]);
+  const line = joinDetails([formatEventTime(), detail]);
   const { transactionId } = event;
   return (
     <ListRow

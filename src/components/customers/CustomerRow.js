@@ -1,4 +1,4 @@
-// A customer in a list: avatar, name, summary, and their standing unless a `control` takes its place.
+// A customer in a list: avatar, name, summary, and their standing unless `trailing` or `control` is given.
 import { useCustomerText } from '../../hooks/useCustomerText';
 import { ListRow } from '..';
 import CustomerAvatar from './CustomerAvatar';
@@ -15,7 +15,7 @@ export default function CustomerRow({ customer, sort, ...rowProps }) {
       maxLines={2}
       hasChevron={false}
       leading={<CustomerAvatar customer={customer} />}
-      trailing={!rowProps.control && <StandingBadge customer={customer} style={{ maxWidth: '38%' }} />}
+      badge={!rowProps.trailing && !rowProps.control && <StandingBadge customer={customer} />}
       {...rowProps}
     />
   );

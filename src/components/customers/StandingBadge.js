@@ -14,19 +14,13 @@ const STANDING_BADGES = {
   archived: { tone: 'neutral', icon: 'archive-outline' },
 };
 
-export default function StandingBadge({ customer, style }) {
+export default function StandingBadge({ customer }) {
   const { t } = useTranslation();
   const { formatAmount } = useCustomerText();
   const standing = customer.archivedAt ? 'archived' : customer.standing;
 
   if (customer.owedMinor > 0 && !customer.archivedAt) {
-    return (
-      <Badge
-        tone="danger"
-        label={t('customers.owes', { amount: formatAmount(customer.owedMinor) })}
-        style={style}
-      />
-    );
+    return <Badge tone="danger" label={t('customers.owes', { amount: formatAmount(customer.owedMinor) })} />;
   }
-  return <Badge {...STANDING_BADGES[standing]} label={t(`customers.standings.${standing}`)} style={style} />;
+  return <Badge {...STANDING_BADGES[standing]} label={t(`customers.standings.${standing}`)} />;
 }

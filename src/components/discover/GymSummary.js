@@ -15,30 +15,36 @@ export default function GymSummary({ gym, style }) {
   const facts = [centre && formatDistance(getDistanceKm(centre, gym)), t(`listings.gymTypes.${gym.gymType}`)];
 
   return (
-    <Row gap="gap" align="flex-start" style={style}>
-      <Column gap={1} isFlexible>
+    <Column gap={1} style={style}>
+      <Row gap="gap" align="flex-start" justify="space-between">
         <Text variant="heading" isUserText numberOfLines={2} testID="gym-name">
           {gym.name}
         </Text>
-        <Text variant="caption" tone="secondary">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-        <OpenStatusText gym={gym} />
-      </Column>
-      {lowest && (
-        <Column gap={1} style={styles.prices}>
-          <Text variant="heading" tone="accent" align="end">
+        {lowest && (
+          <Text variant="heading" tone="accent" align="end" style={styles.prices}>
             {lowest.price}
           </Text>
-          {[lowest.term, lowest.monthly].filter(Boolean).map((line) => (
-            <Text key={line} variant="caption" tone="secondary" align="end">
-              {line}
-            </Text>
-          ))}
+        )}
+      </Row>
+      <Row gap="gap" align="flex-start">
+        <Column gap={1} isFlexible>
+          <Text variant="caption" tone="secondary">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+          <OpenStatusText gym={gym} />
         </Column>
-      )}
-    </Row>
+        {lowest && (
+          <Column gap={1} style={styles.prices}>
+            {[lowest.term, lowest.monthly].filter(Boolean).map((line) => (
+              <Text key={line} variant="caption" tone="secondary" align="end">
+                {line}
+              </Text>
+            ))}
+          </Column>
+        )}
+      </Row>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ prices: { maxWidth: '45%' } });
+const styles = StyleSheet.create({ prices: { flexShrink: 0, maxWidth: '45%' } });

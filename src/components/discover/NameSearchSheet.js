@@ -39,13 +39,14 @@ function NameResults({ nameKey, onSelect }) {
                 leading={<GymPhoto photo={gym.photos[0]} accessibilityLabel="" style={styles.photo} />}
                 title={gym.name}
                 hint={gym.address}
-                trailing={
+                badge={
                   centre && (
                     <Text variant="caption" tone="secondary">
                       {formatDistance(getDistanceKm(centre, gym))}
                     </Text>
                   )
                 }
+                hasChevron={false}
                 maxLines={2}
                 isUserText
                 onPress={() => onSelect(gym)}

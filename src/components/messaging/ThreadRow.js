@@ -1,14 +1,14 @@
 // One thread in Messages or Inbox: who it is with, its last message and what is unread or unsent.
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Column, CountBadge, Icon, Row, Text, Touchable } from '..';
 import { BLOCKED_BY_FIELDS, UNREAD_FIELDS } from '../../../functions/domain/messaging/threads';
 import { isLeftToRightText, startsRightToLeft } from '../../../functions/domain/textDirection';
 import { SPACING } from '../../constants/theme';
 import { useLiveList } from '../../hooks/useLiveQuery';
-import { useStyles } from '../../hooks/useTheme';
 import { getThreadCustomerQuery } from '../../services/backend/messaging';
 import StandingBadge from '../customers/StandingBadge';
+import SelectionMark from '../SelectionMark';
 
 function getPreview(t, thread, role) {
   const preview = thread.lastMessagePreview || (thread.lastMessageHasPhoto ? t('messaging.photo') : '');
@@ -26,7 +26,6 @@ function getTimeLabel(t, { queueStatus }, time, isUnread) {
 
 export default function ThreadRow({ thread, role, time, isSelected, onPress }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const isOwner = role === 'owner';
   const [customer] = useLiveList(isOwner ? getThreadCustomerQuery(thread) : null).data;
   const name = isOwner ? thread.memberName : thread.gymName;
@@ -36,11 +35,8 @@ export default function ThreadRow({ thread, role, time, isSelected, onPress }) {
   const timeLabel = getTimeLabel(t, thread, time, isUnread);
 
   return (
-    <Touchable
-      isSelected={isSelected || undefined}
-      onPress={onPress}
-      style={[styles.row, isSelected && styles.selected]}
-    >
+    <Touchable isSelected={isSelected || undefined} onPress={onPress} style={styles.row}>
+      {isSelected && <SelectionMark />}
       <Avatar name={name} source={isOwner ? null : thread.gymPhotoUrl} size={48} />
       <Column gap={2} isFlexible>
         <Row style={styles.line}>
@@ -79,7 +75,7 @@ export default function ThreadRow({ thread, role, time, isSelected, onPress }) {
   );
 }
 
-const createStyles = (palette) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -87,7 +83,6 @@ const createStyles = (palette) => ({
     paddingVertical: SPACING.gap,
     paddingHorizontal: SPACING.md,
   },
-  selected: { backgroundColor: palette.isDark ? palette.surface : palette.tints.accent },
   line: { minHeight: 24 },
   time: { flexShrink: 0 },
   count: { marginStart: 'auto' },

@@ -22,7 +22,7 @@ export default function DeliveryRow({ delivery, onPress }) {
       title={name}
       isUserText
       hint={outreachId ? detail : joinDetails([detail, date])}
-      trailing={<Badge label={t(`reminders.statuses.${status}`)} tone={STATUS_TONES[status]} />}
+      badge={<Badge label={t(`reminders.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       onPress={onPress}
     />
   );
