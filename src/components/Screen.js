@@ -7,6 +7,7 @@ import { CONTENT_WIDTHS, SPACING } from '../constants/theme';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useIsWide } from '../hooks/useIsWide';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { useStyles } from '../hooks/useTheme';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboardViews';
 import OfflineBanner from './OfflineBanner';
@@ -32,6 +33,9 @@ export default function Screen({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isWide;
   const ownScrollRef = useRef(null);
   const inputScrollProps = useFocusedInputScroll(scrollRef ?? ownScrollRef);
+  const overflow = useScrollOverflow(SPACING.lg);
+  // A screen that does not scroll holds a list that does.
+  const isFooterOverContent = !isScrollable || overflow.isOverflowing;
 
   // Never reset: a KeyboardAvoidingView that is disabled while the keyboard is open keeps its padding.
   const [shrinksForKeyboard, setShrinksForKeyboard] = useState(false);
@@ -51,7 +55,7 @@ export default function Screen({
           {header === undefined ? <ScreenHeader {...headerProps} /> : header}
           <OfflineBanner style={isEdgeToEdge && !header && { marginTop: insets.top + SPACING.xs }} />
         </View>
-        <Animated.View style={[styles.fill, entryStyle]}>
+        <Animated.View onLayout={overflow.onLayout} style={[styles.fill, entryStyle]}>
           {isScrollable ? (
             <KeyboardAwareScrollView
               ref={scrollRef ?? ownScrollRef}
@@ -59,6 +63,7 @@ export default function Screen({
               bottomOffset={SPACING.xxl}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.grow}
+              onContentSizeChange={overflow.onContentSizeChange}
               {...(shrinksForKeyboard && inputScrollProps)}
             >
               <View style={[styles.grow, contentStyle]}>{children}</View>
@@ -67,7 +72,11 @@ export default function Screen({
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
         </Animated.View>
-        {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footerEdge, isFooterOverContent && styles.visibleEdge]}>
+            <View style={[columnStyle, styles.footer]}>{footer}</View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -84,5 +93,7 @@ const createStyles = (palette) => ({
     paddingBottom: SPACING.lg,
     paddingHorizontal: SPACING.md,
   },
+  footerEdge: { borderTopWidth: 1, borderColor: 'transparent' },
+  visibleEdge: { borderColor: palette.divider },
   footer: { gap: SPACING.sm, paddingVertical: SPACING.gap, paddingHorizontal: SPACING.md },
 });

@@ -1,5 +1,5 @@
 // The visible part of a Sheet: scrim, title bar, body and pinned footer, kept above the keyboard.
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { RADII, SPACING } from '../constants/theme';
 import { useEntryAnimation } from '../hooks/useEntryAnimation';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useIsWide } from '../hooks/useIsWide';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { useStyles } from '../hooks/useTheme';
 import Column from './Column';
 import DoubleTapGuard from './DoubleTapGuard';
@@ -33,9 +34,7 @@ export default function SheetPanel({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const entryStyle = useEntryAnimation(SPACING.xxl);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const isOverflowing = contentHeight > viewportHeight + SPACING.md;
+  const overflow = useScrollOverflow(SPACING.md);
   const shapeStyle = isWide ? styles.dialog : { paddingBottom: insets.bottom };
   const scrollRef = useRef(null);
   const inputScrollProps = useFocusedInputScroll(scrollRef);
@@ -43,7 +42,7 @@ export default function SheetPanel({
   const keyboardOffset = isWide ? 0 : -insets.bottom;
 
   function handleViewportLayout(event) {
-    setViewportHeight(event.nativeEvent.layout.height);
+    overflow.onLayout(event);
     inputScrollProps.onLayout(event);
   }
 
@@ -71,7 +70,7 @@ export default function SheetPanel({
               {...inputScrollProps}
               alwaysBounceVertical={false}
               onLayout={handleViewportLayout}
-              onContentSizeChange={(_width, height) => setContentHeight(height)}
+              onContentSizeChange={overflow.onContentSizeChange}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, style]}
             >
@@ -80,7 +79,9 @@ export default function SheetPanel({
           ) : (
             <View style={[styles.fixedContent, style]}>{children}</View>
           )}
-          {footer && <View style={[styles.footer, isOverflowing && styles.footerOverContent]}>{footer}</View>}
+          {footer && (
+            <View style={[styles.footer, overflow.isOverflowing && styles.footerOverContent]}>{footer}</View>
+          )}
         </Animated.View>
         {/* After the panel in focus order and behind it on screen. The close button is its accessible twin. */}
         <Pressable
