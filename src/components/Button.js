@@ -7,7 +7,13 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const VARIANT_TONES = { filled: 'onAccent', grey: 'default', outlined: 'accent', danger: 'danger' };
+const VARIANT_TONES = {
+  filled: 'onAccent',
+  grey: 'default',
+  outlined: 'accent',
+  danger: 'danger',
+  disabled: 'faint',
+};
 const SIZE_TEXT_VARIANTS = { small: 'label', medium: 'bodyStrong', large: 'heading' };
 const CHARACTER_WIDTH = 9;
 const ICON_AND_PADDING_WIDTH = 52;
@@ -26,7 +32,8 @@ export default function Button({
 }) {
   const palette = usePalette();
   const styles = useStyles(createStyles);
-  const tone = VARIANT_TONES[variant];
+  const shownVariant = isDisabled && !isBusy ? 'disabled' : variant;
+  const tone = VARIANT_TONES[shownVariant];
   // A button that shares a row omits its icon when a long translation needs the room.
   const [width, setWidth] = useState(Infinity);
   const isIconVisible = icon && width >= label.length * CHARACTER_WIDTH + ICON_AND_PADDING_WIDTH;
@@ -39,7 +46,7 @@ export default function Button({
       isDisabled={isDisabled || isBusy}
       style={[
         styles.button,
-        styles[variant],
+        styles[shownVariant],
         styles[size],
         isFlexible && styles.flexible,
         isBusy && styles.busy,
@@ -77,6 +84,8 @@ const createStyles = (palette) => ({
   grey: { backgroundColor: palette.surface, borderColor: palette.lineStrong },
   outlined: { borderColor: palette.accent },
   danger: { backgroundColor: palette.tints.danger },
+  // Opaque, because the label of a disabled button often says what is missing.
+  disabled: { opacity: 1, backgroundColor: palette.tints.neutral },
   small: { paddingHorizontal: SPACING.md },
   medium: { minHeight: 48, paddingHorizontal: 20 },
   large: { minHeight: 56, paddingHorizontal: SPACING.lg },
