@@ -1,8 +1,10 @@
-// A thin strip that appears while the device has no connection.
+// A thin strip that appears while the device has no connection. A split view shows it above the list only.
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RADII, SPACING } from '../constants/theme';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStyles } from '../hooks/useTheme';
+import { DetailPaneContext } from './DetailPaneContext';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -11,7 +13,8 @@ export default function OfflineBanner({ style }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
-  if (isOnline) return null;
+  const isInDetailPane = useContext(DetailPaneContext);
+  if (isOnline || isInDetailPane) return null;
 
   return (
     <Row role="status" justify="center" style={[styles.banner, style]}>

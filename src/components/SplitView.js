@@ -2,6 +2,7 @@
 import { View } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import { useStyles } from '../hooks/useTheme';
+import { DetailPaneContext } from './DetailPaneContext';
 import EmptyState from './EmptyState';
 
 /** `placeholder` holds the EmptyState props shown while there is no `detail`. */
@@ -12,7 +13,11 @@ export default function SplitView({ list, detail, placeholder }) {
   return (
     <View style={styles.container}>
       <View style={isWide ? styles.listPane : styles.pane}>{list}</View>
-      {isWide && <View style={styles.detailPane}>{detail || <EmptyState {...placeholder} />}</View>}
+      {isWide && (
+        <View style={styles.detailPane}>
+          <DetailPaneContext value>{detail || <EmptyState {...placeholder} />}</DetailPaneContext>
+        </View>
+      )}
     </View>
   );
 }

@@ -11,6 +11,9 @@ export default function TabButton({ name, isRail, isSelected, unreadCount, onPre
   const styles = useStyles(createStyles);
   const title = t(`common.tabs.${name}`);
   const tone = isSelected ? 'accent' : 'secondary';
+  const badge = unreadCount > 0 && (
+    <CountBadge count={unreadCount} style={isRail ? styles.railBadge : styles.barBadge} />
+  );
   return (
     <Touchable
       role="tab"
@@ -21,11 +24,12 @@ export default function TabButton({ name, isRail, isSelected, unreadCount, onPre
     >
       <View>
         <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} tone={tone} />
-        {unreadCount > 0 && <CountBadge count={unreadCount} style={styles.badge} />}
+        {!isRail && badge}
       </View>
       <Text variant={isRail ? 'body' : 'small'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
+      {isRail && badge}
     </Touchable>
   );
 }
@@ -50,5 +54,6 @@ const createStyles = (palette) => ({
     borderRadius: RADII.md,
   },
   selectedRailTab: { backgroundColor: palette.tints.accent },
-  badge: { position: 'absolute', top: -6, start: 14 },
+  railBadge: { marginStart: 'auto' },
+  barBadge: { position: 'absolute', top: -6, start: 14 },
 });
