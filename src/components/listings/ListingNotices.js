@@ -6,9 +6,24 @@ import { hasUnappliedChanges } from '../../../functions/domain/listings/publicLi
 import { WIZARD_STEPS } from '../../../functions/domain/listings/wizardSteps';
 import { useAction } from '../../hooks/useAction';
 import { useGymPhotoUploads } from '../../hooks/useGymPhotoUploads';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useServices } from '../../services/ServicesContext';
 
 // Every save changes the working copy shortly before the listing, which is not worth a warning.
 const APPLY_DELAY_MS = 1500;
+
+function SuspensionNotice() {
+  const { t } = useTranslation();
+  const { settings } = useServices();
+  const openLink = useOpenLink();
+  return (
+    <Notice
+      title={t('listings.notices.suspendedTitle')}
+      message={t('listings.notices.suspended')}
+      action={{ label: t('accounts.profile.support'), onPress: () => openLink(settings.supportUrl) }}
+    />
+  );
+}
 
 function UnappliedChangesNotice({ gym, draft }) {
   const { t } = useTranslation();
@@ -56,9 +71,7 @@ export default function ListingNotices({ gym, draft, onOpenSection }) {
 
   return (
     <>
-      {gym.status === 'suspended' && (
-        <Notice title={t('listings.notices.suspendedTitle')} message={t('listings.notices.suspended')} />
-      )}
+      {gym.status === 'suspended' && <SuspensionNotice />}
       {position > 0 && (
         <Notice
           tone="accent"
