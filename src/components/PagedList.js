@@ -63,6 +63,7 @@ export default function PagedList({
       onEndReached={hasMore ? () => query.loadMore() : undefined}
       onEndReachedThreshold={0.5}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      scrollEnabled={query.status !== 'loading'}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       contentContainerStyle={CONTENT_STYLE}

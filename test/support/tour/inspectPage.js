@@ -4,6 +4,7 @@ import { listModules } from '../../../dev/stack/files.js';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const QUIET_PERIOD_MS = 400;
 const SETTLE_TIMEOUT_MS = 15_000;
+const MAX_UNBROKEN_WORD_LENGTH = 20;
 
 const namespaces = ['errors', ...listModules('src/i18n/locales/en', '.json').map(({ name }) => name)];
 const UNTRANSLATED_PATTERN = new RegExp(
@@ -11,11 +12,11 @@ const UNTRANSLATED_PATTERN = new RegExp(
   'g',
 );
 
-/** Waits until nothing is loading and the DOM has stopped changing, or until SETTLE_TIMEOUT_MS. */
-export function waitUntilSettled(page) {
+/** Waits until nothing is loading and the DOM has stopped changing, or until `timeoutMs`. */
+export function waitUntilSettled(page, timeoutMs = SETTLE_TIMEOUT_MS) {
   return page.evaluate(
-    async ([quietPeriodMs, timeoutMs]) => {
-      const deadline = performance.now() + timeoutMs;
+    async ([quietPeriodMs, maxWaitMs]) => {
+      const deadline = performance.now() + maxWaitMs;
       const isLoading = () =>
         document.fonts.status === 'loading' ||
         document.body.innerText.trim() === '' ||
@@ -30,7 +31,7 @@ export function waitUntilSettled(page) {
         await new Promise((resolve) => setTimeout(resolve, quietPeriodMs));
       }
     },
-    [QUIET_PERIOD_MS, SETTLE_TIMEOUT_MS],
+    [QUIET_PERIOD_MS, timeoutMs],
   );
 }
 
@@ -49,6 +50,23 @@ function findOverflowingText() {
   return document.documentElement.scrollWidth > innerWidth ? ['the page', ...texts] : texts;
 }
 
+// Runs in the browser. Returns the words and amounts of up to `maxLength` characters that span two lines.
+function findBrokenWords(maxLength) {
+  const brokenWords = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    for (const { 0: word, index } of walker.currentNode.data.matchAll(/[\p{L}\p{M}\p{N}\p{Sc}.,]+/gu)) {
+      const range = new Range();
+      range.setStart(walker.currentNode, index);
+      range.setEnd(walker.currentNode, index + word.length);
+      const boxes = [...range.getClientRects()].filter(({ width }) => width > 0);
+      const spansLines = boxes.some(({ top }) => top > boxes[0].top + boxes[0].height / 2);
+      if (spansLines && word.length <= maxLength) brokenWords.push(word);
+    }
+  }
+  return brokenWords;
+}
+
 function readInterfaceText() {
   const labels = [...document.querySelectorAll('[aria-label], [placeholder]')].flatMap((element) => [
     element.ariaLabel,
@@ -59,9 +77,11 @@ function readInterfaceText() {
 
 export async function findLayoutProblems(page) {
   const overflowingTexts = await page.evaluate(findOverflowingText);
+  const brokenWords = await page.evaluate(findBrokenWords, MAX_UNBROKEN_WORD_LENGTH);
   const untranslatedKeys = (await page.evaluate(readInterfaceText)).match(UNTRANSLATED_PATTERN) ?? [];
   return [
     ...overflowingTexts.map((text) => `horizontal overflow: ${text}`),
+    ...brokenWords.map((word) => `word broken across lines: ${word}`),
     ...untranslatedKeys.map((key) => `untranslated: ${key}`),
   ];
 }

@@ -6,6 +6,7 @@ import { findAccessibilityProblems, findLayoutProblems, waitUntilSettled } from 
 
 const VIEWPORT_HEIGHTS = { 360: 740, 390: 844 };
 const DEFAULT_VIEWPORT_HEIGHT = 800;
+const LOADING_STOP_TIMEOUT_MS = 1000;
 
 function getViewport(width) {
   return { width, height: VIEWPORT_HEIGHTS[width] ?? DEFAULT_VIEWPORT_HEIGHT };
@@ -31,7 +32,7 @@ async function captureVariants(page, stop, { widths, themes, language }) {
     await page.setViewportSize(getViewport(width));
     for (const theme of themes) {
       await applyPreferences(page, { theme });
-      await waitUntilSettled(page);
+      await waitUntilSettled(page, stop.isLoading ? LOADING_STOP_TIMEOUT_MS : undefined);
       const variant = [width, theme, language].filter(Boolean).join('-');
       await saveScreenshot(page, stop, variant);
       const layoutProblems = await findLayoutProblems(page);
@@ -74,6 +75,7 @@ export async function visitStop({ browser, server, demo }, stop, variants) {
     problems.push(error.message);
     await saveScreenshot(page, stop, `${variants.widths[0]}-failed`);
   }
+  await page.unrouteAll();
   await closeApp(context);
   return problems;
 }
