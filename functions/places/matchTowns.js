@@ -8,6 +8,7 @@ import { readRowsByKey, readRowsByPrefix } from './tables.js';
 const SCORES = {
   alternateName: -1.2,
   incompleteName: -3,
+  incompleteAlternateName: -4,
   eachExtraWord: 2.5,
   fillsPart: 2.5,
   eachQualifier: 6,
@@ -37,10 +38,11 @@ function parseTownRow([key, name, countryCode, regionCode, lat, lng, magnitude, 
 }
 
 function scoreName(town, span, hintedCountryCode) {
+  const incompleteScore = town.isAlternateName ? SCORES.incompleteAlternateName : SCORES.incompleteName;
   return (
     town.magnitude * (town.countryCode === hintedCountryCode ? HINTED_COUNTRY_FACTOR : 1) +
     (town.isAlternateName ? SCORES.alternateName : 0) +
-    (town.key === span.key ? 0 : SCORES.incompleteName)
+    (town.key === span.key ? 0 : incompleteScore)
   );
 }
 

@@ -44,6 +44,7 @@ const CASES = {
     ['saint louis', 'US', 'St. Louis'],
     ['القاهرة', null, 'Cairo'],
     ['दिल्ली', null, 'Delhi'],
+    ['Münc', 'DE', 'Munich'],
     ['Aus', 'US', 'Austin'],
     ['Ribe', null, 'Ribe'],
     ['बेंगलुरु', 'IN', 'Bengaluru'],
@@ -103,6 +104,14 @@ for (const [groupName, cases] of Object.entries(CASES)) {
     }
   });
 }
+
+test('the start of a displayed name outranks the start of an alternate name', async () => {
+  const places = await findPlaces('Berl', { countryCode: 'US' });
+  assert.deepEqual(
+    places.slice(0, 4).map((place) => place.name),
+    Array(4).fill('Berlin'),
+  );
+});
 
 test('a postcode of two countries lists the hinted country first', async () => {
   const places = await findPlaces('75011', { countryCode: 'US' });
