@@ -36,7 +36,8 @@ export const createProfile = {
         photoId: null,
         photoUrl: null,
         language,
-        roles: role === 'owner' ? OWNER_ROLES : ['member'],
+        // An account without a gym signs in to its first role.
+        roles: role === 'owner' ? ['owner', 'member'] : ['member'],
         gymId: null,
         notifications: DEFAULT_NOTIFICATIONS,
         pushToken: null,

@@ -7,7 +7,9 @@ const SIGNED_OUT_STATE = { userId: null, profile: null, gym: null, role: 'member
 
 function selectRole(state, profile) {
   if (!profile?.roles.includes('owner')) return 'member';
-  return state.profile ? state.role : 'owner';
+  if (state.profile) return state.role;
+  // The first of `roles` is the one chosen at sign-up.
+  return profile.gymId ? 'owner' : profile.roles[0];
 }
 
 export const useSession = create(

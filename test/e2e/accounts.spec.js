@@ -44,10 +44,17 @@ test('a new user signs in by phone, pasting the whole SMS', async ({ server, ope
 });
 
 test('the role switch changes the tab set', async ({ server, openApp }) => {
-  const page = await openApp(await server.createUser(), '/profile');
+  const member = await server.createUser();
+  const page = await openApp(member, '/profile');
   await page.getByRole('radio', { name: 'Owner' }).click();
   await expect(page.getByRole('tab', { name: 'My Gym' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Discover' })).toBeHidden();
+
+  await test.step('without a gym, the next sign-in opens the member tabs', async () => {
+    const otherPage = await openApp(null, '/welcome');
+    await submitSignIn(otherPage, member);
+    await expect(otherPage.getByRole('tab', { name: 'Discover' })).toBeVisible();
+  });
 });
 
 test("a failed read of the owner's gym can be retried", async ({ server, openApp }) => {
