@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { getOwnerGymQuery, getProfileQuery } from '../services/backend/accounts';
+import { getOwnerGymQuery, getProfileQuery, updateProfile } from '../services/backend/accounts';
 import { clearAccountStorage } from '../services/device/accountStorage';
 import { clearCachedFiles } from '../services/device/files';
 import { useServices } from '../services/ServicesContext';
@@ -30,6 +30,25 @@ function useAuthSync(onSignedOut) {
   );
 }
 
+// The SDK queues an offline write in memory only, so the session stores the choice until the server has it.
+function useLanguageSync(userId, isProfileLive) {
+  const { backend } = useServices();
+  const unsavedLanguage = useSession((state) => state.unsavedLanguage);
+  const language = useSession((state) => state.unsavedLanguage ?? state.profile?.language);
+
+  useEffect(() => {
+    if (language) usePreferences.getState().setLanguage(language);
+  }, [language]);
+
+  useEffect(() => {
+    if (!unsavedLanguage || !isProfileLive) return;
+    updateProfile(backend, { userId, changes: { language: unsavedLanguage } }).then(
+      () => useSession.getState().markLanguageSaved(unsavedLanguage),
+      console.error,
+    );
+  }, [backend, userId, unsavedLanguage, isProfileLive]);
+}
+
 /**
  * Mirrors Firebase Auth, the profile and the owner's gym into the session store, and returns the live
  * queries `{ profile, gym }`. Mount it once.
@@ -39,7 +58,6 @@ export function useSessionSync(onSignedOut) {
   const { backend } = useServices();
   const userId = useSession((state) => state.userId);
   const gymId = useSession((state) => state.profile?.gymId);
-  const language = useSession((state) => state.profile?.language);
   const profile = useLiveDocument(userId ? getProfileQuery(userId) : null);
   const gym = useLiveDocument(gymId ? getOwnerGymQuery(gymId) : null);
 
@@ -56,9 +74,7 @@ export function useSessionSync(onSignedOut) {
     if (gym.isLive || !gymId) useSession.getState().setGym(gym.data);
   }, [gym.isLive, gym.data, gymId]);
 
-  useEffect(() => {
-    if (language) usePreferences.getState().setLanguage(language);
-  }, [language]);
+  useLanguageSync(userId, profile.isLive);
 
   return { profile, gym };
 }

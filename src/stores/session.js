@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-const SIGNED_OUT_STATE = { userId: null, profile: null, gym: null, role: 'member' };
+const SIGNED_OUT_STATE = { userId: null, profile: null, gym: null, role: 'member', unsavedLanguage: null };
 
 function selectRole(state, profile) {
   if (!profile?.roles.includes('owner')) return 'member';
@@ -21,6 +21,13 @@ export const useSession = create(
       setProfile: (profile) => set((state) => ({ profile, role: selectRole(state, profile) })),
       setGym: (gym) => set({ gym }),
       setRole: (role) => set({ role }),
+      setUnsavedLanguage: (unsavedLanguage) => set({ unsavedLanguage }),
+      markLanguageSaved: (language) =>
+        set((state) =>
+          state.unsavedLanguage === language
+            ? { unsavedLanguage: null, profile: { ...state.profile, language } }
+            : state,
+        ),
       startGuestBrowsing: () => set({ isBrowsingAsGuest: true }),
     }),
     { name: 'gymnook.session', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },

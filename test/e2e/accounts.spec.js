@@ -89,6 +89,17 @@ test('check 11: switching the language changes every label at once', async ({ se
   await expect(page.getByRole('tab', { name: 'Entdecken' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Abmelden' })).toBeVisible();
   await expect.poll(async () => (await server.read('users', member.uid)).language).toBe('de');
+
+  await test.step('a choice made offline survives a restart', async () => {
+    await page.getByRole('button', { name: 'Sprache' }).click();
+    await page.context().setOffline(true);
+    await page.getByRole('radio', { name: 'English' }).click();
+    await expect(page.getByRole('tab', { name: 'Discover' })).toBeVisible();
+    await page.goto('about:blank');
+    await page.context().setOffline(false);
+    await page.goto('/profile');
+    await expect.poll(async () => (await server.read('users', member.uid)).language).toBe('en');
+  });
 });
 
 test('Arabic mirrors the layout without a restart', async ({ openApp }) => {

@@ -6,13 +6,11 @@ import { LANGUAGES } from '../../../functions/domain/languages';
 import { LANGUAGE_OPTIONS } from '../../constants/languageOptions';
 import { PALETTES } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { updateProfile } from '../../services/backend/accounts';
-import { useServices } from '../../services/ServicesContext';
 import { usePreferences } from '../../stores/preferences';
+import { useSession } from '../../stores/session';
 
 export default function PreferencesSection({ profile }) {
   const { t } = useTranslation();
-  const { backend } = useServices();
   const openScreen = useOpenScreen();
   const { language, theme, setLanguage, setTheme } = usePreferences();
   const [openSheet, setOpenSheet] = useState(null);
@@ -20,9 +18,7 @@ export default function PreferencesSection({ profile }) {
 
   function changeLanguage(newLanguage) {
     setLanguage(newLanguage);
-    // Not awaited: offline, the SDK sends the write on reconnect.
-    if (profile)
-      updateProfile(backend, { userId: profile.id, changes: { language: newLanguage } }).catch(console.error);
+    if (profile) useSession.getState().setUnsavedLanguage(newLanguage);
   }
 
   return (
