@@ -25,6 +25,14 @@ test('a wrong password shows an inline error, and the password can be reset', as
   const page = await openApp(null, '/welcome');
   await submitSignIn(page, { email, password: 'not the password' });
   await expect(page.getByText('Wrong email or password.')).toBeVisible();
+
+  await test.step('the typed email carries over between the forms', async () => {
+    await page.getByRole('radio', { name: 'Create account' }).click();
+    await expect(page.getByLabel('Your name')).toBeVisible();
+    await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(email);
+    await page.getByRole('radio', { name: 'Sign in' }).click();
+  });
+
   await page.getByText('Forgot your password?').click();
   await page.getByRole('button', { name: 'Send the link' }).click();
   await expect(page.getByText(`If ${email} has an account`)).toBeVisible();

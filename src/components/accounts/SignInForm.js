@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Column, FormField, SubmitButton, TextLink } from '..';
 import { signInSchema } from '../../../functions/domain/accounts/profile';
 import { useAction } from '../../hooks/useAction';
+import { useFormSubscription } from '../../hooks/useFormSubscription';
 import { useZodForm } from '../../hooks/useZodForm';
 import EmailField from './EmailField';
 import PasswordField from './PasswordField';
 import PasswordResetSheet from './PasswordResetSheet';
 
-export default function SignInForm() {
+export default function SignInForm({ initialValues: { email, password }, onChange }) {
   const { t } = useTranslation();
-  const form = useZodForm(signInSchema, { defaultValues: { email: '', password: '' } });
+  const form = useZodForm(signInSchema, { defaultValues: { email, password } });
+  useFormSubscription(form, onChange);
   const signIn = useAction((backend, credentials) => backend.auth.signInWithPassword(credentials));
   const [isResetOpen, setIsResetOpen] = useState(false);
   const submitForm = form.handleSubmit((credentials) => signIn.run(credentials));

@@ -5,6 +5,7 @@ import { Button, Column, FormField, OptionCard, SelectField, SubmitButton } from
 import { newProfileSchema, signUpSchema } from '../../../functions/domain/accounts/profile';
 import { LANGUAGE_OPTIONS } from '../../constants/languageOptions';
 import { useAction } from '../../hooks/useAction';
+import { useFormSubscription } from '../../hooks/useFormSubscription';
 import { useSessionQueries } from '../../hooks/useSessionQueries';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useServices } from '../../services/ServicesContext';
@@ -15,15 +16,16 @@ import PasswordField from './PasswordField';
 
 const ROLE_ICONS = { member: 'compass-outline', owner: 'storefront-outline' };
 
-export default function SignUpForm({ asksForRole }) {
+export default function SignUpForm({ asksForRole, initialValues, onChange }) {
   const { t } = useTranslation();
   const { backend } = useServices();
   const profileQuery = useSessionQueries().profile;
   const hasAccount = useSession((state) => state.userId !== null);
   const { language, setLanguage } = usePreferences();
   const form = useZodForm((hasAccount ? newProfileSchema : signUpSchema).omit({ language: true }), {
-    defaultValues: { role: 'member', displayName: '', email: '', password: '' },
+    defaultValues: { role: 'member', displayName: '', ...initialValues },
   });
+  useFormSubscription(form, onChange);
   const signUp = useAction(async (_backend, { email, password, displayName, role }) => {
     if (!hasAccount) await backend.auth.createAccount({ email, password });
     await backend.callEndpoint('createProfile', { displayName, role, language });

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, QueryState, Screen, SegmentedControl, Text } from '..';
+import { SPACING } from '../../constants/theme';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { useSessionQueries } from '../../hooks/useSessionQueries';
 import { signInWithPhoneCode } from '../../services/backend/accounts';
@@ -12,6 +13,7 @@ import SignInForm from './SignInForm';
 import SignUpForm from './SignUpForm';
 
 const MEMBER_ROUTE_NAMES = ['SaveGym', 'Thread', 'Checkout', 'Claim'];
+const NO_CREDENTIALS = { email: '', password: '' };
 
 /** `targetRouteName` is the screen that opens after sign-in. */
 export default function WelcomeView({ isRequired = false, targetRouteName, children }) {
@@ -20,22 +22,25 @@ export default function WelcomeView({ isRequired = false, targetRouteName, child
   const { profile } = useSessionQueries();
   const { phoneCountries } = useCapabilities();
   const [mode, setMode] = useState('signIn');
+  // What was typed in one form carries over to the other.
+  const [typedValues, setTypedValues] = useState(NO_CREDENTIALS);
+  const formProps = { initialValues: userId ? NO_CREDENTIALS : typedValues, onChange: setTypedValues };
   const needsProfile = Boolean(userId) && profile.status === 'empty';
   const isMemberRoute = MEMBER_ROUTE_NAMES.includes(targetRouteName);
 
   function renderForm() {
-    if (mode === 'signUp' || needsProfile) return <SignUpForm asksForRole={!isMemberRoute} />;
+    if (mode === 'signUp' || needsProfile) return <SignUpForm asksForRole={!isMemberRoute} {...formProps} />;
     if (userId) return <QueryState query={profile} />;
     return mode === 'phone' ? (
       <PhoneCodeForm submitLabel={t('accounts.signIn')} verifyCode={signInWithPhoneCode} />
     ) : (
-      <SignInForm />
+      <SignInForm {...formProps} />
     );
   }
 
   return (
     <Screen width="narrow" hasBack={isRequired}>
-      <Column align="center" gap="sm">
+      <Column align="center" gap="sm" style={{ marginBottom: SPACING.gap }}>
         <Logo size={72} />
         <Text variant="headline" align="center" isHeading>
           {isRequired && !userId ? t('accounts.welcome.requiredTitle') : t('common.appName')}
@@ -59,6 +64,7 @@ export default function WelcomeView({ isRequired = false, targetRouteName, child
       {!userId && phoneCountries.length > 0 && (
         <Button
           variant="outlined"
+          size="large"
           icon={mode === 'phone' ? 'mail-outline' : 'call-outline'}
           label={mode === 'phone' ? t('accounts.welcome.useEmail') : t('accounts.welcome.usePhone')}
           onPress={() => setMode(mode === 'phone' ? 'signIn' : 'phone')}
