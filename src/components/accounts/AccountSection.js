@@ -7,6 +7,7 @@ import { useCapabilities } from '../../hooks/useCapabilities';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { saveTextFile } from '../../services/device/files';
+import { formatEmail } from '../../utils/formatEmail';
 import AccountSheet from './AccountSheet';
 
 async function saveMyData(backend) {
@@ -40,7 +41,7 @@ export default function AccountSection({ profile }) {
         <ListRow
           icon="mail-outline"
           title={t('accounts.fields.email')}
-          hint={profile.email ?? t('accounts.profile.notSet')}
+          hint={profile.email ? formatEmail(profile.email) : t('accounts.profile.notSet')}
           onPress={profile.email ? undefined : () => setEditedDetail('email')}
         />
         {phoneCountries.length > 0 && (

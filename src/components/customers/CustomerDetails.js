@@ -6,9 +6,8 @@ import { formatPhone } from '../../../functions/domain/phone';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useOwnerGym } from '../../hooks/useOwnerGym';
+import { formatEmail } from '../../utils/formatEmail';
 import CustomerPassActions from '../desk/CustomerPassActions';
-
-const LINE_BREAK_OPPORTUNITY = '\u200b';
 
 export default function CustomerDetails({ customer, onEdit }) {
   const { t } = useTranslation();
@@ -57,7 +56,7 @@ export default function CustomerDetails({ customer, onEdit }) {
         {email && (
           <ListRow
             icon="at"
-            title={email.replace('@', `${LINE_BREAK_OPPORTUNITY}@`)}
+            title={formatEmail(email)}
             isUserText
             hint={t('customers.fields.email')}
             control={

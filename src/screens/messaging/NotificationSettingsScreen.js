@@ -5,12 +5,15 @@ import { Button, Notice, RowGroup, Screen, SectionHeader, Text } from '../../com
 import NotificationSwitch from '../../components/messaging/NotificationSwitch';
 import { useAction } from '../../hooks/useAction';
 import { useCapabilities } from '../../hooks/useCapabilities';
+import { useFormat } from '../../hooks/useFormat';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import { useServices } from '../../services/ServicesContext';
 import { useSession } from '../../stores/session';
+import { formatEmail } from '../../utils/formatEmail';
 
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation();
+  const { formatPhone } = useFormat();
   const { push } = useServices();
   const profile = useSession((state) => state.profile);
   const capabilities = useCapabilities();
@@ -23,7 +26,10 @@ export default function NotificationSettingsScreen() {
     }),
   );
 
-  const addresses = { email: profile.email, sms: profile.phone };
+  const addresses = {
+    email: profile.email && formatEmail(profile.email),
+    sms: profile.phone && formatPhone(profile.phone),
+  };
   const addressChannels = Object.keys(addresses).filter((channel) => capabilities[channel]);
   const isPushOffered = permission === 'granted' || permission === 'undetermined';
   const isPushOn = permission === 'granted' && profile.notifications.push;
