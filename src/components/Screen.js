@@ -63,6 +63,8 @@ export default function Screen({
               bottomOffset={SPACING.xxl}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.grow}
+              // A page of text alone has no other control from which the arrow keys could scroll it.
+              tabIndex={overflow.isOverflowing ? 0 : undefined}
               onContentSizeChange={overflow.onContentSizeChange}
               {...(shrinksForKeyboard && inputScrollProps)}
             >

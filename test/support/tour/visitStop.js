@@ -60,7 +60,7 @@ export async function visitStop({ browser, server, demo }, stop, variants) {
     const usesDeviceLocation = Boolean(stop.usesDeviceLocation);
     await openApp(page, user, await resolveValue(stop.path), { usesDeviceLocation });
     // Until the profile loads, a tab shows the sign-in prompt; when it does, its language is applied.
-    if (typeof stop.user === 'string') {
+    if (user) {
       await page.waitForFunction(() => globalThis.gymnookAutomation.session.getState().profile);
       await waitUntilSettled(page);
     }
