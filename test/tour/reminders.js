@@ -31,7 +31,11 @@ export default [
     name: 'delivery',
     user: 'owner',
     path: '/reminders/history?status=sent',
-    open: (page) => page.getByRole('button', { name: /Sent (Email|SMS)/ }).first().click(),
+    open: (page) =>
+      page
+        .getByRole('button', { name: /Sent (Email|SMS)/ })
+        .first()
+        .click(),
   },
   {
     name: 'outreach-list',
