@@ -7,7 +7,15 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+  '@?firebase',
 ];
+
+// The Firebase SDK is large, and needs nothing from the Expo preset but CommonJS.
+const MODULES_ONLY_OPTIONS = {
+  configFile: false,
+  compact: true,
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
 
 function createProject(platform) {
   const babelOptions = {
@@ -21,7 +29,10 @@ function createProject(platform) {
     roots: ['<rootDir>/test/screens'],
     testEnvironment: '<rootDir>/test/screens/support/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/mockNativeModules.js'],
-    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transform: {
+      '/@?firebase/.+\\.m?js$': ['babel-jest', MODULES_ONLY_OPTIONS],
+      '\\.[jt]sx?$': ['babel-jest', babelOptions],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/@react-native/babel-preset/',

@@ -7,8 +7,7 @@ import { ROUTES } from '../../src/navigation/routes';
 import { fixture, renderApp } from './support/renderApp';
 
 const MAX_ERROR_LENGTH = 700;
-// The emulator sometimes sends a malformed gRPC frame, after which the SDK waits up to 90 s to reconnect.
-const WAIT_OPTIONS = { timeout: 120_000, interval: 100 };
+const WAIT_OPTIONS = { timeout: 30_000, interval: 100 };
 
 function fillParameters(path) {
   return path.replace(/\/:(\w+)(\?)?/g, (_match, name, isOptional) => {

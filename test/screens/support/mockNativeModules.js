@@ -1,10 +1,8 @@
 // Mocks for the native modules that the jest-expo presets do not cover.
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('firebase/app', () => global.firebaseModules.app);
-jest.mock('firebase/auth', () => global.firebaseModules.auth);
-jest.mock('firebase/firestore', () => global.firebaseModules.firestore);
-jest.mock('firebase/functions', () => global.firebaseModules.functions);
+// On a phone, fetch and XMLHttpRequest are native modules.
+Object.assign(global, global.httpClients);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,13 +1,11 @@
 import { render } from '@testing-library/react-native';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { getAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
-import { getFunctions } from 'firebase/functions';
-import { Linking, Platform } from 'react-native';
+import { deleteApp } from 'firebase/app';
+import { Linking } from 'react-native';
 import App from '../../../App';
 import { connectEmulators } from '../../../dev/app/connectEmulators';
 import austinLocation from '../../../dev/standIns/austinLocation';
 import { createBackend } from '../../../src/services/backend/createBackend';
+import { createFirebase } from '../../../src/services/backend/createFirebase';
 import { createPushService } from '../../../src/services/device/createPushService';
 import MapView from '../../../src/services/device/MapView';
 import { queryClient } from '../../../src/stores/queryCache';
@@ -19,13 +17,12 @@ export const fixture = JSON.parse(process.env.GYMNOOK_SCREEN_FIXTURE);
 const APP_URL = 'https://gymnook.example';
 
 const { projectId, host, ports } = fixture;
-const app = initializeApp({ projectId, apiKey: 'emulator' }, Platform.OS);
-const firebase = { auth: getAuth(app), db: getFirestore(app), functions: getFunctions(app) };
+const firebase = createFirebase({ projectId, apiKey: 'emulator' });
 connectEmulators(firebase, { host, ports });
 
 afterAll(() => {
   queryClient.clear();
-  return deleteApp(app);
+  return deleteApp(firebase.db.app);
 });
 
 const services = {
