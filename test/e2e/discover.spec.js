@@ -181,6 +181,6 @@ test('results, an opened gym and saved gyms are readable after a restart without
 
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Saved' }).click();
-  await page.getByRole('button', { name: /^Juniper Yoga 7 km/ }).click();
+  await page.getByRole('button', { name: /^Juniper Yoga \$\d+ 7 km/ }).click();
   await expect(page.getByRole('heading', { name: 'Opening hours' })).toBeVisible();
 });

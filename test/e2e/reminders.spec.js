@@ -31,7 +31,7 @@ test('check 9: an outreach to 3 expiring customers skips the one without consent
   await page.getByRole('button', { name: 'Send now' }).click();
 
   await expect(page.getByRole('button', { name: '2 sent' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /Cleo.*No marketing consent.*Skipped/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Cleo.*Skipped.*No marketing consent/ })).toBeVisible();
   expect(await server.list('outreaches')).toMatchObject([
     { status: 'sent', recipientCount: 3, sentCount: 2 },
   ]);
