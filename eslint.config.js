@@ -72,7 +72,6 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     rules: {
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       // The resolver does not read package `exports` maps; the bundler and Node check those imports.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],

@@ -18,7 +18,8 @@ runCommand(async () => {
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
   // The Hermes compiler has no Linux build for Arm.
   const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  const exitCode = await runExpoExport(['--source-maps', ...platformFlags, ...bytecodeFlags]);
+  // The browser tests run minified code, so minifying here would check nothing more.
+  const exitCode = await runExpoExport(['--source-maps', '--no-minify', ...platformFlags, ...bytecodeFlags]);
   if (exitCode !== 0) return exitCode;
 
   for (const platform of platforms) {
