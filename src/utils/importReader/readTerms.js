@@ -11,8 +11,8 @@ const UNLIMITED_WORDS = createWordSet(`never, never expires, ongoing, unlimited,
   no end date, open ended, month to month, rolling, recurring, auto renew, auto renews, autopay,
   until cancelled, until canceled, lifetime, nunca, ilimitado, indefinido, nie, unbegrenzt, unbefristet,
   असीमित, غير محدود`);
-// Databases store "no end" as the last day of the year 9999.
-const MAX_DATABASE_DATE = /^(9999\D12\D31|12\D31\D9999|31\D12\D9999)/;
+// Databases store "no end" as the last day of 9999 or 2099, which a spreadsheet shortens to 99.
+const MAX_DATABASE_DATE = /^((99|20)99\D12\D31|(12\D31|31\D12)\D(99|20)?99\b)/;
 const NO_PLAN_WORDS = createWordSet('no membership, no plan, non member, ninguno, sin plan, kein, keine');
 const INACTIVE_STATUSES = createWordSet(`cancelled, canceled, expired, ended, inactive, not active,
   terminated, former, former member, ex member, lapsed, left, deleted, refunded, voided, frozen, paused,

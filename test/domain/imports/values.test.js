@@ -163,6 +163,8 @@ describe('membership status', () => {
     ['Active', '', [defaultEndDate], []],
     ['Active', 'Month-to-month', [defaultEndDate], []],
     ['Active', '12/31/9999', [defaultEndDate], []],
+    ['Active', '31.12.2099', [defaultEndDate], []],
+    ['Active', '12/31/99', [defaultEndDate], []],
     ['Canceled', '', [], ['inactive_status']],
     ['Expired', '2027-01-31', ['2027-01-31'], []],
     ['Frozen', '2027-06-30', ['2027-06-30'], ['conflicting_status']],
