@@ -6,8 +6,6 @@ import { getArchivedTagKey, getTagKey } from './tags.js';
 
 const WORD_KEY_LENGTH = 8;
 const PAIR_KEY_LENGTH = 4;
-// A phone number is stored as all its digit runs of these lengths, longest first.
-const DIGIT_RUN_LENGTHS = [7, 4];
 // Up to this many digits match only the start of a number; exactly this many also match its end.
 const SHORT_RUN_LENGTH = 3;
 // Thai, kana, Han and Hangul names are written with or without spaces.
@@ -62,13 +60,29 @@ function listPhoneSpellings(phone) {
   return [phone, nationalText].map((text) => text.replace(/\D/g, ''));
 }
 
-function listDigitKeys(digits) {
-  const runs = DIGIT_RUN_LENGTHS.flatMap((length) =>
-    Array.from({ length: digits.length - length + 1 }, (_value, index) =>
-      digits.slice(index, index + length),
-    ),
+function listDigitRuns(digits, runLength) {
+  return Array.from({ length: digits.length - runLength + 1 }, (_value, index) =>
+    digits.slice(index, index + runLength),
   );
-  return [...listPrefixes(digits, SHORT_RUN_LENGTH), digits.slice(-SHORT_RUN_LENGTH), ...runs];
+}
+
+function getPhoneKeys(phone) {
+  const spellings = listPhoneSpellings(phone);
+  const collectKeys = (listKeys) => [...new Set(spellings.flatMap(listKeys))];
+  return {
+    phoneEnds: collectKeys((digits) => [
+      ...listPrefixes(digits, SHORT_RUN_LENGTH),
+      digits.slice(-SHORT_RUN_LENGTH),
+    ]),
+    fourDigits: collectKeys((digits) => listDigitRuns(digits, 4)),
+    sevenDigits: collectKeys((digits) => listDigitRuns(digits, 7)),
+  };
+}
+
+function getPhoneSearchKey(digits) {
+  if (digits.length >= 7) return { kind: 'sevenDigits', key: digits.slice(-7) };
+  if (digits.length >= 4) return { kind: 'fourDigits', key: digits.slice(-4) };
+  return { kind: 'phoneEnds', key: digits };
 }
 
 /** Returns the keys that two records of one person are likely to share, by field. */
@@ -90,7 +104,7 @@ export function getSearchFields(customer) {
     searchKeys: {
       word: [...new Set(words.flatMap((word) => listPrefixes(word, WORD_KEY_LENGTH)))],
       pair: [...new Set([nameWords, emailWords].flatMap(listPairKeys))],
-      phone: [...new Set(listPhoneSpellings(phone).flatMap(listDigitKeys))],
+      ...getPhoneKeys(phone),
       exact: Object.values(getDuplicateKeys(customer)),
     },
     tagKeys: tags.map(archivedAt ? getArchivedTagKey : getTagKey),
@@ -121,10 +135,7 @@ export function convertSearchToDetails(text) {
 export function getSearchKey(text) {
   const { words, digits } = parseSearchText(text);
   if (words.length === 0) return null;
-  if (digits) {
-    const runLength = DIGIT_RUN_LENGTHS.find((length) => length <= digits.length) ?? digits.length;
-    return { kind: 'phone', key: digits.slice(-runLength) };
-  }
+  if (digits) return getPhoneSearchKey(digits);
   if (words.length === 1) return { kind: 'word', key: truncateText(words[0], WORD_KEY_LENGTH) };
   const [firstPrefix, secondPrefix] = sortLongestFirst(words).map((word) =>
     truncateText(word, PAIR_KEY_LENGTH),

@@ -76,7 +76,7 @@ describe('customer search', () => {
   it('stores no keys for an erased customer', () => {
     assert.deepEqual(getSearchFields(EMPTY_CUSTOMER_DETAILS), {
       sortName: '',
-      searchKeys: { word: [], pair: [], phone: [], exact: [] },
+      searchKeys: { word: [], pair: [], phoneEnds: [], fourDigits: [], sevenDigits: [], exact: [] },
       tagKeys: [],
     });
   });

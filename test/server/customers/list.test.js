@@ -43,6 +43,7 @@ describe('the customer list on 1 March', () => {
     lukasz: 'Łukasz Nowak',
     'marquez j': 'José Márquez',
     marq: 'José Márquez',
+    202: 'José Márquez',
     2025550143: 'José Márquez',
     '(202) 555': 'José Márquez',
     '0143': 'José Márquez',
