@@ -35,6 +35,11 @@ async function runPlaywright(runnerArguments) {
   return runPackageScript('@playwright/test/cli', ['test', ...runnerArguments]);
 }
 
+/** Runs the browser tests as their own command, because used emulators make them up to twice as slow. */
+function runPlaywrightOnNewStack() {
+  return runProcess(process.execPath, [import.meta.filename, 'e2e']);
+}
+
 const LAYERS = {
   domain: { run: (runnerArguments) => runNodeTests('test/domain', runnerArguments) },
   rules: { needsEmulators: true, run: (runnerArguments) => runNodeTests('test/rules', runnerArguments) },
@@ -60,7 +65,8 @@ runCommand(async () => {
   const failedNames = [];
   for (const name of layerNames) {
     console.log(`\nRunning the ${name} tests`);
-    if ((await LAYERS[name].run(runnerArguments)) !== 0) failedNames.push(name);
+    const runLayer = name === 'e2e' && !layerName ? runPlaywrightOnNewStack : LAYERS[name].run;
+    if ((await runLayer(runnerArguments)) !== 0) failedNames.push(name);
   }
   if (failedNames.length > 0) throw new SetupError(`\nFailed test layers: ${failedNames.join(', ')}`);
 });
